@@ -23,6 +23,8 @@ export class Database {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
       idleTimeoutMillis: IDLE_TIMEOUT_MS,
+      // An unreachable PostgreSQL never acknowledges a close, and the socket would keep the process alive.
+      allowExitOnIdle: true,
     });
     // The pool emits this when an idle connection breaks. Without a listener, it would end the process.
     this.pool.on('error', (error) => this.reportFailure(error));
