@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Region } from 'sharp';
 
 export const PHOTO_WIDTH = 960;
 export const PHOTO_HEIGHT = 1280;
@@ -11,7 +11,7 @@ export interface Camera {
   scale: number;
   blurSigma: number;
   /** The part of the frame that the photo keeps, in pixels. The whole frame when absent. */
-  crop?: sharp.Region;
+  crop?: Region;
 }
 
 export const DEFAULT_CAMERA: Camera = {

@@ -1,16 +1,22 @@
 import { drawBody, drawLabel, drawNumber, drawPanel, type Finish, type Label } from './markup.js';
 
-export interface MonitorDisplay {
+interface MonitorDisplay {
   /** The systolic, diastolic and pulse texts. */
   rows: [string, string, string];
   unit: 'mmHg' | 'kPa';
 }
 
-export interface MeterDisplay {
+interface MeterDisplay {
   value: string;
   unit: string;
   /** Further texts on the panel, such as a mode caption or a clock. */
   labels?: Label[];
+}
+
+interface ThermometerDisplay {
+  value: string;
+  caption: string;
+  unitSize: number;
 }
 
 /** Draws an upper-arm blood pressure monitor, 560 by 760 units. */
@@ -57,5 +63,29 @@ export function drawMeter(finish: Finish, { value, unit, labels = [] }: MeterDis
     ...labels.map((label) => drawLabel(finish, label)),
     drawPanel(232, 190, 84, 42, finish.faceColor),
     drawLabel(finish, { text: 'OK', x: 0, y: 285, size: 30, anchor: 'middle', color: '#fff' }),
+  ].join('');
+}
+
+/** Draws a fingertip pulse oximeter, 360 by 640 units, whose two numbers resemble a blood pressure. */
+export function drawOximeter(finish: Finish, saturation: string, pulse: string): string {
+  return [
+    drawBody(-320, 360, 640, 130, finish.bodyColor),
+    drawPanel(-240, 290, 420, 24, finish.panelColor),
+    drawLabel(finish, { text: '%SpO2', x: -120, y: -196, size: 28 }),
+    drawNumber(finish, saturation, 118, -62, 116),
+    drawLabel(finish, { text: 'PRbpm', x: -120, y: -8, size: 28 }),
+    drawNumber(finish, pulse, 118, 126, 116),
+    drawPanel(216, 110, 56, 28, finish.faceColor),
+  ].join('');
+}
+
+/** Draws a room thermometer, 520 by 440 units. */
+export function drawThermometer(finish: Finish, { value, caption, unitSize }: ThermometerDisplay): string {
+  return [
+    drawBody(-220, 520, 440, 40, finish.bodyColor),
+    drawPanel(-170, 440, 320, 12, finish.panelColor),
+    drawNumber(finish, value, 130, 50, 146),
+    drawLabel(finish, { text: '°C', x: 138, y: unitSize - 100, size: unitSize }),
+    drawLabel(finish, { text: caption, x: 128, y: 104, size: 28, anchor: 'end' }),
   ].join('');
 }
