@@ -5,8 +5,8 @@ export const MAXIMUM_PIXEL_COUNT = 16_000_000;
 
 /** Bounds the memory held by photos that are arriving, queued or being read. */
 export const MAXIMUM_CONCURRENT_UPLOADS = 64;
-/** Bounds the wait for a worker to about a second. */
-export const MAXIMUM_QUEUED_PHOTOS_PER_WORKER = 8;
+/** Bounds the wait for inference to about a second. */
+export const MAXIMUM_QUEUED_PHOTOS = 16;
 export const OVERLOAD_RETRY_AFTER_SECONDS = 1;
 
 /** The app gives up after the same time. */

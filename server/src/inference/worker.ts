@@ -1,8 +1,8 @@
-// The entry point of each worker thread. Its exports are the tasks that recognizer-pool.ts runs by name.
+// The entry point of the worker thread. Its exports are the tasks that recognizer-pool.ts runs by name.
 import { availableParallelism } from 'node:os';
 import { InvalidImageError, loadRecognizer } from '../recognizer/index.js';
 
-/** The networks are too small to gain from more threads. Further cores serve further workers. */
+/** The networks are too small to gain from more threads. */
 const MAXIMUM_THREAD_COUNT = 2;
 
 /** A thrown error loses its class between threads, so the expected failure is a value. */
