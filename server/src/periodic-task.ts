@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export interface PeriodicTask {
+interface PeriodicTask {
   /** Resolves once the current run, if any, has ended. */
   stop(): Promise<void>;
 }

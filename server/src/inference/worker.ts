@@ -12,7 +12,6 @@ const recognizerPromise = loadRecognizer({
   threadCount: Math.min(MAXIMUM_THREAD_COUNT, availableParallelism()),
 });
 
-/** @public Called by name from recognizer-pool.ts. */
 export async function getModelVersion(): Promise<string> {
   const recognizer = await recognizerPromise;
   return recognizer.modelVersion;
