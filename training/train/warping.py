@@ -10,7 +10,7 @@ from photometric import apply_camera, apply_reflections, resize_planes
 from sampling import sample_log_uniform, sample_mask
 from shards import IMAGE_SIZE, Batch
 
-# The value outside the photo. Keep in sync with server/src/recognizer/photo.ts.
+# The value outside the photo. Keep in sync with server/src/recognizer/resampling.ts.
 PADDING_VALUE = 0.5
 
 

@@ -22,6 +22,7 @@ export async function loadRecognizer({ threadCount }: { threadCount: number }): 
   const networks = {
     locator: await loadNetwork('locator.onnx', threadCount),
     reader: await loadNetwork('reader.onnx', threadCount),
+    spotter: await loadNetwork('spotter.onnx', threadCount),
   };
   return {
     modelVersion: Object.values(networks)

@@ -1,10 +1,11 @@
 import type { Random } from '../../random.js';
+import { drawBackground } from '../background.js';
 import { formatColor } from '../colors.js';
 import type { Context, Rectangle } from '../geometry.js';
 import { createFramedSprite, createInvertedSprite, sampleGauge, sampleIcon } from '../glyphs/icons.js';
 import { sampleTypeface, type Typeface } from '../glyphs/typeface.js';
 import { addWithin, type Layout } from '../layouts/layout.js';
-import { createLabels, type SceneLabels } from '../scene.js';
+import { createLabels, drawScene, type SceneLabels } from '../scene.js';
 import { drawScreen, samplePalette } from '../screen.js';
 import type { Annotation, Sprite } from '../sprite.js';
 import { sampleClockText, sampleDateText, sampleInstrumentText, UNIT_SPELLINGS } from '../vocabulary.js';
@@ -52,14 +53,14 @@ function sampleItem(random: Random, inverseColor: string): { sprite: Sprite; ann
       ),
     }),
     icon: () => ({ sprite: sampleIcon(random, random.nextFloat(10, 38)) }),
-    gauge: () => ({ sprite: sampleGauge(random, random.nextFloat(5, 90), random.nextFloat(5, 24)) }),
+    gauge: () => ({ sprite: sampleGauge(random, random.nextFloat(5, 70), random.nextFloat(5, 50)) }),
   };
-  const weights = { analyte: 24, instrument: 12, millimolar: 6, neutral: 40, clock: 8, icon: 9, gauge: 1 };
+  const weights = { analyte: 17, instrument: 9, millimolar: 6, neutral: 48, clock: 9, icon: 8, gauge: 3 };
   return samplers[random.pickWeighted(weights)]();
 }
 
 /** Draws a panel of `size` pixels that is filled with captions, among the other things that a display shows. */
-export function drawCaptionSheet(context: Context, random: Random, size: number): SceneLabels {
+function drawCaptionSheet(context: Context, random: Random, size: number): SceneLabels {
   const panel: Rectangle = { x: 2, y: 2, width: size - 4, height: size - 4 };
   const palette = samplePalette(
     random,
@@ -78,6 +79,16 @@ export function drawCaptionSheet(context: Context, random: Random, size: number)
       panel,
     );
   }
+  if (random.nextBoolean(0.3)) {
+    // On printed pages and app screens, words can be as large as the number.
+    const text = random.pickItem([sampleNeutralText(random), 'mmol/L', 'mg/dL', 'Glucose']);
+    addWithin(
+      random,
+      layout,
+      sampleTypeface(random, 'font').createWord(text, random.nextFloat(45, 95)),
+      panel,
+    );
+  }
   for (let count = ITEM_COUNT * random.nextFloat(0.4, 1); count > 0; count--) {
     const { sprite, annotation } = sampleItem(random, formatColor(palette.background));
     addWithin(random, layout, sprite, panel, annotation, random.nextFloat(6, 14));
@@ -89,4 +100,13 @@ export function drawCaptionSheet(context: Context, random: Random, size: number)
     width,
     height,
   ]);
+}
+
+/** Draws a scene for the spotter. Monitors and backgrounds hold no caption, so they teach it to ignore clutter. */
+export function drawCaptionScene(context: Context, random: Random, size: number): SceneLabels {
+  const subject = random.pickWeighted({ sheet: 82, monitor: 11, background: 7 });
+  if (subject === 'sheet') return drawCaptionSheet(context, random, size);
+  if (subject === 'monitor') return drawScene(context, random, size, 'pressure');
+  drawBackground(context, random, size);
+  return { screen: [0, 0, 1, 1], focus: [size / 2, size / 2, size, size], objects: [] };
 }

@@ -39,6 +39,26 @@ export function sampleInstrumentCaption(random: Random): string {
   return random.pickItem(random.pickItem(INSTRUMENT_CAPTIONS));
 }
 
+/** Parts of brand names. Many also occur in the captions, so that the spotter must read whole words. */
+const SYLLABLES =
+  `et ete to one ton ne ke che cho ol les ter er tes st est ur ric ic ac id la tate tri ig ra per for
+  ma glu co care con tour on se fi re in ex el al an cu te ta ro lo cl ck ch mo bi dia med tec sy pl us ve`.split(
+    /\s+/,
+  );
+
+function sampleBrandName(random: Random): string {
+  const sampleWord = (): string => {
+    const letters = Array.from({ length: random.nextInteger(2, 4) }, () => random.pickItem(SYLLABLES)).join(
+      '',
+    );
+    return letters[0].toUpperCase() + letters.slice(1);
+  };
+  const name = random.nextBoolean(0.8)
+    ? sampleWord()
+    : sampleWord() + random.pickItem([' ', '-', '']) + sampleWord();
+  return random.pickItem([name, name, name, name.toUpperCase(), name.toUpperCase(), name.toLowerCase()]);
+}
+
 function sampleLetters(random: Random): string {
   const letters = Array.from({ length: random.nextInteger(1, 7) }, () =>
     random.pickItem([...'AABCCDEEFGHHIIKLLMNOOPRSTTUVWXYZ']),
@@ -53,7 +73,10 @@ export function sampleNeutralText(random: Random): string {
     status: () => random.pickItem([...STATUS_WORDS, ...BUTTON_WORDS]),
     date: () => sampleStatusText(random),
     product: () => sampleProductText(random),
+    brand: () => sampleBrandName(random),
     letters: () => sampleLetters(random),
   };
-  return samplers[random.pickWeighted({ meter: 5, status: 2, date: 1, product: 2, letters: 3 })]();
+  return samplers[
+    random.pickWeighted({ meter: 5, status: 2, date: 1, product: 1, brand: 6, letters: 2.5 })
+  ]();
 }

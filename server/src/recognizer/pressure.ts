@@ -1,0 +1,26 @@
+import { type Fields, isValidField } from './fields.js';
+import { mapToRegion, type Photo, type Region } from './photo.js';
+import type { CaptionScores } from './spotter.js';
+import { canBePartialDisplay } from './truncation.js';
+
+const MAXIMUM_INSTRUMENT_SCORE = 0.9;
+
+/** Returns whether `second` is on a line below `first`, or to its right on the same line. */
+function isInReadingOrder(first: Region, second: Region): boolean {
+  const [across, down] = mapToRegion(first, second.centerX, second.centerY);
+  return down > first.height / 2 || (down > -first.height / 2 && across > 0);
+}
+
+/** Returns the reply lines. An invalid pulse omits its line; any other failed check omits all lines. */
+export function formatPressureLines(photo: Photo, { systolic, diastolic, pulse }: Fields): string[] {
+  if (!isValidField(photo, systolic, 'systolic') || !isValidField(photo, diastolic, 'diastolic')) return [];
+  if (Number(systolic.text) <= Number(diastolic.text) || !isInReadingOrder(systolic, diastolic)) return [];
+  const lines = [`SYS ${systolic.text}`, `DIA ${diastolic.text}`];
+  if (isValidField(photo, pulse, 'pulse')) return [...lines, `PUL ${pulse.text}`];
+  return canBePartialDisplay(photo, systolic, diastolic) ? [] : lines;
+}
+
+/** Returns whether two numbers without a pulse are a pressure, rather than from an oximeter or a thermometer. */
+export function isPressureConfirmed(captions: CaptionScores): boolean {
+  return captions.instrument <= MAXIMUM_INSTRUMENT_SCORE;
+}
