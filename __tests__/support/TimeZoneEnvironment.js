@@ -1,0 +1,15 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Jest gives tests a copy of `process.env`, so only the environment can change the real time zone. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  handleTestEvent({ name }) {
+    if (name === 'test_done') process.env.TZ = 'UTC';
+  }
+};

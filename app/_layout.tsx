@@ -1,0 +1,23 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
+import { ToastHost } from '@/components/ui/ToastHost';
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppThemeProvider>
+          <RootNavigator />
+          <ToastHost />
+        </AppThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import { SubScreen } from '@/components/navigation/SubScreen';
+
+export default function Screen() {
+  return <SubScreen title="recovery" />;
+}

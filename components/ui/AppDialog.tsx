@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { RADII, SPACING } from '@/constants/tokens';
+
+import { AppButton } from './AppButton';
+import { AppText } from './AppText';
+
+interface DialogAction {
+  label: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+interface AppDialogProps {
+  title: string;
+  message?: string;
+  /** In reading order; the main action is last. */
+  actions: DialogAction[];
+  onDismiss: () => void;
+}
+
+/** A dialog that is open for as long as it is mounted. Its children cannot read `useFamily`. */
+export function AppDialog({
+  title,
+  message,
+  actions,
+  onDismiss,
+  children,
+}: PropsWithChildren<AppDialogProps>): ReactNode {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { marginBottom: keyboardHeight }]}>
+        <View role="dialog" aria-label={title} style={styles.body}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText isSecondary>{message}</AppText>}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <AppButton key={action.label} variant="text" {...action} />
+            ))}
+          </View>
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 440, maxHeight: '90%', borderRadius: RADII.sheet },
+  body: { flexShrink: 1 },
+  content: { gap: SPACING.card, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    padding: SPACING.card,
+  },
+});

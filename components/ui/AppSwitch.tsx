@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+
+import { SPACING } from '@/constants/tokens';
+
+interface AppSwitchProps {
+  /** The accessible name. */
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function AppSwitch({ label, value, onChange }: AppSwitchProps): ReactNode {
+  return <Switch aria-label={label} value={value} onValueChange={onChange} hitSlop={SPACING.card} />;
+}

@@ -1,0 +1,13 @@
+/** One option of a single-choice control. */
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}

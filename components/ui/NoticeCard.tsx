@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
+import type { StatusTone } from '@/domain/status';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface NoticeCardProps {
+  /** `low` is the blue of plain information. */
+  tone: StatusTone;
+  icon: IconName;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A tinted card for advice, a warning or an error, with an optional next step. */
+export function NoticeCard({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<NoticeCardProps>): ReactNode {
+  const { text: color, fill } = useAppTheme().palette.status[tone];
+  return (
+    <View aria-live="polite" style={[styles.card, { backgroundColor: fill }]}>
+      <AppIcon name={icon} size={22} color={color} />
+      <View style={styles.texts}>
+        {title !== undefined && (
+          <AppText variant="bodyStrong" color={color}>
+            {title}
+          </AppText>
+        )}
+        {message !== undefined && (
+          <AppText variant="callout" color={color}>
+            {message}
+          </AppText>
+        )}
+        {children}
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="bodyStrong" color={color} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACING.card, padding: SPACING.md, borderRadius: RADII.lg },
+  texts: { flex: 1, gap: SPACING.xs },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.card,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

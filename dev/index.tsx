@@ -1,0 +1,30 @@
+import '@expo/metro-runtime';
+
+import { createRuntime } from '@/context/runtime';
+import { DeviceRandomService } from '@/services/DeviceRandomService';
+
+import { registerApp } from '../registerApp';
+import { BrowserDatabaseService } from './browser/BrowserDatabaseService';
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { BrowserFileService } from './browser/BrowserFileService';
+import { BrowserImageService } from './browser/BrowserImageService';
+import { BrowserKeyStoreService } from './browser/BrowserKeyStoreService';
+import { BrowserLinkService } from './browser/BrowserLinkService';
+import { emulateFontScale } from './browser/emulateFontScale';
+import { readPreviewOptions } from './browser/previewOptions';
+import { withDemoFamily } from './demo/withDemoFamily';
+
+const options = readPreviewOptions();
+if (options.fontScale !== undefined) emulateFontScale(options.fontScale);
+
+const runtime = createRuntime({
+  database: new BrowserDatabaseService(options.fault),
+  keyStore: new BrowserKeyStoreService(),
+  random: new DeviceRandomService(),
+  files: new BrowserFileService(),
+  images: new BrowserImageService(),
+  links: new BrowserLinkService(),
+  DateTimePicker: BrowserDateTimePicker,
+});
+
+registerApp(options.demo === undefined ? runtime : withDemoFamily(runtime, options.demo));

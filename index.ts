@@ -1,0 +1,22 @@
+import { DeviceDateTimePicker } from '@/components/ui/DeviceDateTimePicker';
+import { createRuntime } from '@/context/runtime';
+import { DeviceDatabaseService } from '@/services/DeviceDatabaseService';
+import { DeviceFileService } from '@/services/DeviceFileService';
+import { DeviceImageService } from '@/services/DeviceImageService';
+import { DeviceKeyStoreService } from '@/services/DeviceKeyStoreService';
+import { DeviceLinkService } from '@/services/DeviceLinkService';
+import { DeviceRandomService } from '@/services/DeviceRandomService';
+
+import { registerApp } from './registerApp';
+
+registerApp(
+  createRuntime({
+    database: new DeviceDatabaseService(),
+    keyStore: new DeviceKeyStoreService(),
+    random: new DeviceRandomService(),
+    files: new DeviceFileService(),
+    images: new DeviceImageService(),
+    links: new DeviceLinkService(),
+    DateTimePicker: DeviceDateTimePicker,
+  }),
+);

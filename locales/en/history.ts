@@ -1,0 +1,7 @@
+export const history = {
+  all: 'All',
+  emptyTitle: 'No readings yet',
+  emptyMessage: '{{name}}’s readings will appear here, grouped by day.',
+  quotedNote: '“{{note}}”',
+  loadMoreFailed: 'Older readings could not be loaded.',
+};

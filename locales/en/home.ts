@@ -1,0 +1,22 @@
+export const home = {
+  streak: '{{dayCount}}-day streak',
+  recordsToday_one: '{{count}} record today',
+  recordsToday_other: '{{count}} records today',
+  checkInSummary: 'Recorded on {{dayCount}} of the last 7 days',
+  openProfile: 'Opens the profile',
+  openTrends: 'Opens Trends',
+  add: {
+    bp: 'Add blood pressure',
+    glucose: 'Add glucose',
+    lipid: 'Add lipids',
+    body: 'Add weight',
+  },
+  empty: {
+    bp: 'Type the first reading, or take a photo of the monitor.',
+    glucose: 'Add a meter reading',
+    lipid: 'Add the values from a lab report',
+    body: 'Add height and weight',
+  },
+  lipidAbove: '{{name}} above',
+  lipidBelow: '{{name}} below',
+};

@@ -1,0 +1,6 @@
+export const units = {
+  mmHg: 'mmHg',
+  bpm: 'bpm',
+  kg: 'kg',
+  cm: 'cm',
+};

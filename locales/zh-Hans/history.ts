@@ -1,0 +1,9 @@
+import type { en } from '../en';
+
+export const history: typeof en.history = {
+  all: '全部',
+  emptyTitle: '还没有记录',
+  emptyMessage: '{{name}}的记录会按日期显示在这里。',
+  quotedNote: '“{{note}}”',
+  loadMoreFailed: '未能加载更早的记录。',
+};

@@ -1,0 +1,9 @@
+import type { en } from '../en';
+
+export const history: typeof en.history = {
+  all: '全部',
+  emptyTitle: '還沒有紀錄',
+  emptyMessage: '{{name}}的紀錄會依日期顯示在這裡。',
+  quotedNote: '「{{note}}」',
+  loadMoreFailed: '無法載入更早的紀錄。',
+};

@@ -1,0 +1,13 @@
+import type { en } from '../en';
+
+export const validation: typeof en.validation = {
+  required: '請填寫此欄',
+  notANumber: '請輸入數字，例如 93.5',
+  notAnInteger: '請輸入整數',
+  outOfRange: '請輸入 {{min}} 至 {{max}} 之間的數值',
+  systolicNotAboveDiastolic: '收縮壓必須高於舒張壓',
+  lipidValueRequired: '請至少填寫一項數值',
+  futureTime: '時間不能晚於現在',
+  futureDate: '日期不能晚於今天',
+  tooLong: '最多 {{max}} 個字',
+};

@@ -1,0 +1,5 @@
+/** Cryptographically secure randomness. */
+export interface RandomService {
+  createId(): string;
+  createBytes(byteCount: number): Uint8Array;
+}

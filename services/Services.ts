@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { DatabaseService } from './DatabaseService';
+import type { DateTimePickerProps } from './DateTimePickerProps';
+import type { FileService } from './FileService';
+import type { ImageService } from './ImageService';
+import type { KeyStoreService } from './KeyStoreService';
+import type { LinkService } from './LinkService';
+import type { RandomService } from './RandomService';
+
+/** Every capability of the platform. An entry point creates them and hands them to `registerApp`. */
+export interface Services {
+  database: DatabaseService;
+  keyStore: KeyStoreService;
+  random: RandomService;
+  files: FileService;
+  images: ImageService;
+  links: LinkService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
