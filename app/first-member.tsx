@@ -1,5 +1,12 @@
-import { SubScreen } from '@/components/navigation/SubScreen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function Screen() {
-  return <SubScreen title="first-member" />;
+import { MemberForm } from '@/components/members/MemberForm';
+import { suggestAvatar } from '@/domain/member';
+
+export default function FirstMemberRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <MemberForm title={t('onboarding.firstMember')} defaultAvatar={suggestAvatar([])} closesOnSave={false} />
+  );
 }

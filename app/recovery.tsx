@@ -1,5 +1,1 @@
-import { SubScreen } from '@/components/navigation/SubScreen';
-
-export default function Screen() {
-  return <SubScreen title="recovery" />;
-}
+export { RecoveryScreen as default } from '@/components/onboarding/RecoveryScreen';

@@ -1,5 +1,1 @@
-import { SubScreen } from '@/components/navigation/SubScreen';
-
-export default function Screen() {
-  return <SubScreen title="welcome" />;
-}
+export { WelcomeScreen as default } from '@/components/onboarding/WelcomeScreen';

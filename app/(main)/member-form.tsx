@@ -1,5 +1,1 @@
-import { SubScreen } from '@/components/navigation/SubScreen';
-
-export default function Screen() {
-  return <SubScreen title="(main)/member-form" />;
-}
+export { MemberFormScreen as default } from '@/components/members/MemberFormScreen';

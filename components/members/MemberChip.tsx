@@ -34,7 +34,8 @@ export function MemberChip({ member, onChange, canAddMember = false }: MemberChi
   return (
     <>
       <Touchable
-        aria-label={t('members.switchMember', { name: member.name })}
+        testID="member-chip"
+        accessibilityHint={t('members.switchMember')}
         hitSlop={SPACING.xs}
         onPress={openSheet}
         style={[styles.chip, { backgroundColor: palette.surface, borderColor: palette.outline }]}

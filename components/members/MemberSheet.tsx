@@ -60,7 +60,6 @@ export function MemberSheet({
             key={member.id}
             role="radio"
             aria-checked={member.id === selectedMemberId}
-            aria-label={member.name}
             onPress={() => selectMember(member.id)}
             style={cell}
           >

@@ -59,7 +59,6 @@ export function ListRow({
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >

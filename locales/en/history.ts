@@ -1,4 +1,5 @@
 export const history = {
+  editHint: '{{metric}}. Opens the reading to edit it.',
   all: 'All',
   emptyTitle: 'No readings yet',
   emptyMessage: '{{name}}’s readings will appear here, grouped by day.',

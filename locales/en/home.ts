@@ -3,6 +3,7 @@ export const home = {
   recordsToday_one: '{{count}} record today',
   recordsToday_other: '{{count}} records today',
   checkInSummary: 'Recorded on {{dayCount}} of the last 7 days',
+  noAdultRange: 'Adult ranges do not apply under {{age}}',
   openProfile: 'Opens the profile',
   openTrends: 'Opens Trends',
   add: {

@@ -1,7 +1,7 @@
 export const members = {
   title: 'Members',
   sheetTitle: 'Whose records?',
-  switchMember: '{{name}}, switch member',
+  switchMember: 'Switches the member',
   countOfLimit: '{{memberCount}} of {{max}}',
   countToday: '{{readingCount}} today',
   noReadings: 'No readings',
@@ -48,7 +48,6 @@ export const members = {
   byMetric: 'Records by metric',
   since: 'Since {{date}}',
   viewHistory: 'Full history',
-  viewTrends: 'Trends and reports',
   deleteMember: 'Delete member',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'All their readings and reminders will be deleted too. This cannot be undone.',

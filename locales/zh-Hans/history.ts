@@ -1,6 +1,7 @@
 import type { en } from '../en';
 
 export const history: typeof en.history = {
+  editHint: '{{metric}}。打开记录进行编辑。',
   all: '全部',
   emptyTitle: '还没有记录',
   emptyMessage: '{{name}}的记录会按日期显示在这里。',

@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const members: typeof en.members = {
   title: '家庭成员',
   sheetTitle: '查看谁的记录？',
-  switchMember: '{{name}}，切换成员',
+  switchMember: '切换成员',
   countOfLimit: '{{memberCount}} / {{max}} 位',
   countToday: '今日 {{readingCount}} 条',
   noReadings: '暂无记录',
@@ -50,7 +50,6 @@ export const members: typeof en.members = {
   byMetric: '各项记录',
   since: '自 {{date}}起',
   viewHistory: '全部记录',
-  viewTrends: '趋势与报告',
   deleteMember: '删除成员',
   deleteTitle: '删除“{{name}}”？',
   deleteMessage: '该成员的所有记录和提醒都会一并删除，且无法恢复。',

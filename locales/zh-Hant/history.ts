@@ -1,6 +1,7 @@
 import type { en } from '../en';
 
 export const history: typeof en.history = {
+  editHint: '{{metric}}。開啟紀錄以編輯。',
   all: '全部',
   emptyTitle: '還沒有紀錄',
   emptyMessage: '{{name}}的紀錄會依日期顯示在這裡。',

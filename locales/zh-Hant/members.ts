@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const members: typeof en.members = {
   title: '家庭成員',
   sheetTitle: '要看誰的紀錄？',
-  switchMember: '{{name}}，切換成員',
+  switchMember: '切換成員',
   countOfLimit: '{{memberCount}} / {{max}} 位',
   countToday: '今日 {{readingCount}} 筆',
   noReadings: '尚無紀錄',
@@ -50,7 +50,6 @@ export const members: typeof en.members = {
   byMetric: '各項紀錄',
   since: '自 {{date}}起',
   viewHistory: '全部紀錄',
-  viewTrends: '趨勢與報告',
   deleteMember: '刪除成員',
   deleteTitle: '要刪除「{{name}}」嗎？',
   deleteMessage: '這位成員的所有紀錄和提醒都會一併刪除，且無法復原。',

@@ -1,6 +1,1 @@
-import { SelectedMemberChip } from '@/components/members/MemberChip';
-import { TabScreen } from '@/components/navigation/TabScreen';
-
-export default function Screen() {
-  return <TabScreen title="settings" control={<SelectedMemberChip />} />;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
