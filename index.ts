@@ -6,6 +6,8 @@ import { DeviceImageService } from '@/services/DeviceImageService';
 import { DeviceKeyStoreService } from '@/services/DeviceKeyStoreService';
 import { DeviceLinkService } from '@/services/DeviceLinkService';
 import { DeviceRandomService } from '@/services/DeviceRandomService';
+import { DeviceRestartService } from '@/services/DeviceRestartService';
+import { SentryCrashReportService } from '@/services/SentryCrashReportService';
 
 import { registerApp } from './registerApp';
 
@@ -17,6 +19,8 @@ registerApp(
     files: new DeviceFileService(),
     images: new DeviceImageService(),
     links: new DeviceLinkService(),
+    crashReports: new SentryCrashReportService(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    restart: new DeviceRestartService(),
     DateTimePicker: DeviceDateTimePicker,
   }),
 );

@@ -7,6 +7,8 @@ import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 
+export { CrashScreen as ErrorBoundary } from '@/components/crash/CrashScreen';
+
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {

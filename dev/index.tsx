@@ -4,12 +4,14 @@ import { createRuntime } from '@/context/runtime';
 import { DeviceRandomService } from '@/services/DeviceRandomService';
 
 import { registerApp } from '../registerApp';
+import { BrowserCrashReportService } from './browser/BrowserCrashReportService';
 import { BrowserDatabaseService } from './browser/BrowserDatabaseService';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { BrowserFileService } from './browser/BrowserFileService';
 import { BrowserImageService } from './browser/BrowserImageService';
 import { BrowserKeyStoreService } from './browser/BrowserKeyStoreService';
 import { BrowserLinkService } from './browser/BrowserLinkService';
+import { BrowserRestartService } from './browser/BrowserRestartService';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { readPreviewOptions } from './browser/previewOptions';
 import { withDemoFamily } from './demo/withDemoFamily';
@@ -21,9 +23,11 @@ const runtime = createRuntime({
   database: new BrowserDatabaseService(options.fault),
   keyStore: new BrowserKeyStoreService(),
   random: new DeviceRandomService(),
-  files: new BrowserFileService(),
+  files: new BrowserFileService(options.fault),
   images: new BrowserImageService(),
   links: new BrowserLinkService(),
+  crashReports: new BrowserCrashReportService(),
+  restart: new BrowserRestartService(),
   DateTimePicker: BrowserDateTimePicker,
 });
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { CrashReportService } from './CrashReportService';
 import type { DatabaseService } from './DatabaseService';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { FileService } from './FileService';
@@ -7,6 +8,7 @@ import type { ImageService } from './ImageService';
 import type { KeyStoreService } from './KeyStoreService';
 import type { LinkService } from './LinkService';
 import type { RandomService } from './RandomService';
+import type { RestartService } from './RestartService';
 
 /** Every capability of the platform. An entry point creates them and hands them to `registerApp`. */
 export interface Services {
@@ -16,5 +18,7 @@ export interface Services {
   files: FileService;
   images: ImageService;
   links: LinkService;
+  crashReports: CrashReportService;
+  restart: RestartService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

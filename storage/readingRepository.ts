@@ -31,6 +31,10 @@ export interface ReadingRepository {
   listPage(filter: HistoryFilter, cursor: Reading | null, limit: number): Promise<Reading[]>;
   /** Every reading of a member, oldest first. For backup, export and import; screens use bounded reads. */
   listAll(memberId: string): Promise<Reading[]>;
+  /** The `limit` readings of any member that were inserted after `cursor`; from the start if it is `null`. */
+  listInInsertionOrder(cursor: Reading | null, limit: number): Promise<Reading[]>;
+  /** The `updatedAt` of each of `readingIds` that is stored. */
+  listUpdateTimes(readingIds: string[]): Promise<Pick<Reading, 'id' | 'updatedAt'>[]>;
   /** Inserts or updates, in batches. Wrap more than one reading in a transaction. */
   save(readings: Reading[]): Promise<void>;
   delete(readingId: string): Promise<void>;
@@ -84,6 +88,19 @@ export function createReadingRepository(executor: SqlExecutor): ReadingRepositor
 
     listAll: (memberId) =>
       selectReadings(executor, 'WHERE member_id = ? ORDER BY local_day, taken_at', [memberId]),
+
+    listInInsertionOrder: (cursor, limit) =>
+      selectReadings(
+        executor,
+        'WHERE rowid > coalesce((SELECT rowid FROM readings WHERE id = ?), 0) ORDER BY rowid LIMIT ?',
+        [cursor?.id ?? null, limit],
+      ),
+
+    listUpdateTimes: (readingIds) =>
+      executor.query(
+        `SELECT id, updated_at AS updatedAt FROM readings WHERE id IN (${readingIds.map(() => '?').join()})`,
+        readingIds,
+      ),
 
     save: (readings) => upsertReadings(executor, readings),
 

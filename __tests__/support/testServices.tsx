@@ -33,6 +33,8 @@ export function createTestServices() {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openAppSettings: jest.fn().mockResolvedValue(undefined),
     },
+    crashReports: { reportError: jest.fn() },
+    restart: { restartApp: jest.fn().mockResolvedValue(undefined) },
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
 }

@@ -2,6 +2,8 @@
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** Shown below the label by `RadioList`. */
+  description?: string;
 }
 
 export interface ChoiceControlProps<Value> {

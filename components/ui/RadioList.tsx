@@ -18,6 +18,7 @@ export function RadioList<Value>({ label, choices, value, onChange }: ChoiceCont
           <ListRow
             key={String(choice.value)}
             title={choice.label}
+            subtitle={choice.description}
             isChecked={isChecked}
             onPress={() => onChange(choice.value)}
             trailing={

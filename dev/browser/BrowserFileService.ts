@@ -2,8 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FileService, OutgoingFile, PickedFile, TemporaryFile } from '@/services/FileService';
 
+import type { PreviewOptions } from './previewOptions';
+
 /** Downloads what a phone would hand to the share sheet. */
 export class BrowserFileService implements FileService {
+  constructor(private readonly fault: PreviewOptions['fault']) {}
+
   async pickFile(): Promise<PickedFile | null> {
     const { assets } = await getDocumentAsync({ base64: false });
     const [asset] = assets ?? [];
@@ -31,6 +35,7 @@ export class BrowserFileService implements FileService {
   }
 
   clearCache(): void {
-    // A browser keeps no files between page loads.
+    // A browser keeps no files between page loads. The root layout calls this as it mounts.
+    if (this.fault === 'crash') throw new Error('Injected fault: crash');
   }
 }

@@ -14,7 +14,7 @@ const previewOptionsSchema = z.object({
   /** Emulates the phone's text size setting. */
   fontScale: z.coerce.number().min(1).max(3).optional(),
   /** Shows the loading, error and recovery states. */
-  fault: z.enum(['slow-reads', 'failing-reads', 'failing-writes', 'missing-key']).optional(),
+  fault: z.enum(['slow-reads', 'failing-reads', 'failing-writes', 'missing-key', 'crash']).optional(),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;

@@ -1,0 +1,7 @@
+import type { CrashReportService } from '@/services/CrashReportService';
+
+export class BrowserCrashReportService implements CrashReportService {
+  reportError(error: unknown): void {
+    console.info('Crash report:', error);
+  }
+}
