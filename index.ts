@@ -5,6 +5,7 @@ import { DeviceFileService } from '@/services/DeviceFileService';
 import { DeviceImageService } from '@/services/DeviceImageService';
 import { DeviceKeyStoreService } from '@/services/DeviceKeyStoreService';
 import { DeviceLinkService } from '@/services/DeviceLinkService';
+import { DeviceNotificationService } from '@/services/DeviceNotificationService';
 import { DeviceRandomService } from '@/services/DeviceRandomService';
 import { DeviceRestartService } from '@/services/DeviceRestartService';
 import { SentryCrashReportService } from '@/services/SentryCrashReportService';
@@ -19,6 +20,7 @@ registerApp(
     files: new DeviceFileService(),
     images: new DeviceImageService(),
     links: new DeviceLinkService(),
+    notifications: new DeviceNotificationService(),
     crashReports: new SentryCrashReportService(process.env.EXPO_PUBLIC_SENTRY_DSN),
     restart: new DeviceRestartService(),
     DateTimePicker: DeviceDateTimePicker,

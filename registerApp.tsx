@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { listenToNotifications } from '@/context/handleNotificationEvent';
 import type { AppRuntime } from '@/context/runtime';
 import { RuntimeProvider } from '@/context/RuntimeProvider';
 
@@ -15,5 +16,6 @@ export function registerApp(runtime: AppRuntime): void {
     );
   }
 
+  listenToNotifications(runtime);
   registerRootComponent(App);
 }

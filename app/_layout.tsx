@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
       <KeyboardProvider>
         <AppThemeProvider>
           <RootNavigator />
+          <ReminderScheduler />
           <ToastHost />
         </AppThemeProvider>
       </KeyboardProvider>

@@ -10,6 +10,7 @@ import type { Services } from '@/services/Services';
 import { openStorage } from '@/storage/openStorage';
 import type { Storage } from '@/storage/storage';
 
+import { createNotificationStore, type NotificationState } from './notificationStore';
 import { createSettingsStore } from './settingsStore';
 
 export interface ToastState {
@@ -21,6 +22,7 @@ export interface AppRuntime {
   services: Services;
   settingsStore: StoreApi<Settings>;
   toastStore: StoreApi<ToastState>;
+  notificationStore: StoreApi<NotificationState>;
   i18n: i18n;
   queryClient: QueryClient;
   /** Resolves once settings are loaded and the database is open. After a rejection, the next call retries. */
@@ -69,6 +71,7 @@ export function createRuntime(services: Services): AppRuntime {
     services,
     settingsStore,
     toastStore: createStore<ToastState>(() => ({ toast: null })),
+    notificationStore: createNotificationStore(),
     i18n,
     queryClient,
     getStorage: () => (storagePromise ??= loadStorage()),

@@ -12,6 +12,7 @@ import { BrowserImageService } from './browser/BrowserImageService';
 import { BrowserKeyStoreService } from './browser/BrowserKeyStoreService';
 import { BrowserLinkService } from './browser/BrowserLinkService';
 import { BrowserRestartService } from './browser/BrowserRestartService';
+import { BrowserNotificationService } from './browser/BrowserNotificationService';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { readPreviewOptions } from './browser/previewOptions';
 import { withDemoFamily } from './demo/withDemoFamily';
@@ -26,6 +27,7 @@ const runtime = createRuntime({
   files: new BrowserFileService(options.fault),
   images: new BrowserImageService(),
   links: new BrowserLinkService(),
+  notifications: new BrowserNotificationService(options.notifications),
   crashReports: new BrowserCrashReportService(),
   restart: new BrowserRestartService(),
   DateTimePicker: BrowserDateTimePicker,

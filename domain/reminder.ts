@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, withCode } from './validation';
+import { idSchema, instantSchema, type ValidationCode, withCode } from './validation';
 
 export const MAX_TITLE_LENGTH = 60;
 export const REMINDER_TEMPLATES = ['medication', 'insulin', 'measurement', 'appointment', 'custom'] as const;
 export const REPEAT_TYPES = ['once', 'daily', 'weekly', 'monthly', 'custom'] as const;
 export const REMINDER_SOUNDS = ['default', 'chime', 'bell', 'marimba', 'silent'] as const;
 
-export const reminderSchema = z.object({
+export const reminderFieldsSchema = z.object({
   id: idSchema,
   /** `null` is a reminder for the whole household. */
   memberId: idSchema.nullable(),
@@ -29,7 +29,29 @@ export const reminderSchema = z.object({
   updatedAt: instantSchema,
 });
 
-export type Reminder = z.infer<typeof reminderSchema>;
+export type Reminder = z.infer<typeof reminderFieldsSchema>;
+export type ReminderTemplate = Reminder['template'];
+export type ReminderSound = Reminder['sound'];
+
+/** The fields that decide when a reminder fires. */
+export type Recurrence = Pick<Reminder, 'time' | 'startDate' | 'repeat' | 'weekdays' | 'monthDay'>;
+
+/** Reports a repeat type that lacks the days it needs. */
+export function checkRecurrence({ repeat, weekdays, monthDay }: Recurrence, context: z.RefinementCtx): void {
+  if ((repeat === 'weekly' && weekdays.length !== 1) || (repeat === 'custom' && weekdays.length === 0)) {
+    context.addIssue({ code: 'custom', path: ['weekdays'], message: 'dayRequired' satisfies ValidationCode });
+  }
+  if (repeat === 'monthly' && monthDay === null) {
+    context.addIssue({ code: 'custom', path: ['monthDay'], message: 'dayRequired' satisfies ValidationCode });
+  }
+}
+
+export const reminderSchema = reminderFieldsSchema.superRefine(checkRecurrence);
+
+/** Whether an occurrence of the reminder can be marked as taken. */
+export function hasDoses({ template }: Pick<Reminder, 'template'>): boolean {
+  return template === 'medication' || template === 'insulin';
+}
 
 /** A reminder fires at most once a day, so `reminderId` and `dueDate` identify a dose. */
 export const doseSchema = z.object({
@@ -40,3 +62,9 @@ export const doseSchema = z.object({
 });
 
 export type Dose = z.infer<typeof doseSchema>;
+
+export type DoseKey = Pick<Dose, 'reminderId' | 'dueDate'>;
+
+export function findDose(doses: Dose[], { reminderId, dueDate }: DoseKey): Dose | undefined {
+  return doses.find((dose) => dose.reminderId === reminderId && dose.dueDate === dueDate);
+}

@@ -12,6 +12,8 @@ export type ValidationCode =
   | 'lipidValueRequired'
   | 'futureTime'
   | 'futureDate'
+  | 'pastTime'
+  | 'dayRequired'
   | 'tooLong';
 
 /** Returns zod check parameters whose issue message is `code`. */

@@ -7,6 +7,7 @@ import type { FileService } from './FileService';
 import type { ImageService } from './ImageService';
 import type { KeyStoreService } from './KeyStoreService';
 import type { LinkService } from './LinkService';
+import type { NotificationService } from './NotificationService';
 import type { RandomService } from './RandomService';
 import type { RestartService } from './RestartService';
 
@@ -18,6 +19,7 @@ export interface Services {
   files: FileService;
   images: ImageService;
   links: LinkService;
+  notifications: NotificationService;
   crashReports: CrashReportService;
   restart: RestartService;
   DateTimePicker: ComponentType<DateTimePickerProps>;

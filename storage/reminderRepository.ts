@@ -8,6 +8,9 @@ export interface ReminderRepository {
   list(): Promise<Reminder[]>;
   /** Inserts or updates. */
   save(reminders: Reminder[]): Promise<void>;
+  setEnabled(reminderId: string, enabled: boolean, updatedAt: number): Promise<void>;
+  /** Leaves `updatedAt` unchanged, because the ids belong to this phone and must not win a merge. */
+  setNotificationIds(reminderId: string, notificationIds: string[]): Promise<void>;
   /** Also deletes the reminder's doses. */
   delete(reminderId: string): Promise<void>;
 }
@@ -68,6 +71,21 @@ export function createReminderRepository(executor: SqlExecutor): ReminderReposit
     },
 
     save: (reminders) => table.upsert(executor, reminders.map(toRow)),
+
+    async setEnabled(reminderId, enabled, updatedAt) {
+      await executor.run('UPDATE reminders SET enabled = ?, updated_at = ? WHERE id = ?', [
+        Number(enabled),
+        updatedAt,
+        reminderId,
+      ]);
+    },
+
+    async setNotificationIds(reminderId, notificationIds) {
+      await executor.run('UPDATE reminders SET notification_ids = ? WHERE id = ?', [
+        JSON.stringify(notificationIds),
+        reminderId,
+      ]);
+    },
 
     async delete(reminderId) {
       await executor.run('DELETE FROM reminders WHERE id = ?', [reminderId]);

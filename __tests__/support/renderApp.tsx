@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
+import { listenToNotifications } from '@/context/handleNotificationEvent';
 import { type AppRuntime, createRuntime } from '@/context/runtime';
 import { RuntimeProvider } from '@/context/RuntimeProvider';
 import type { Settings } from '@/domain/settings';
@@ -28,6 +29,7 @@ export async function startApp(runtime: AppRuntime, url = '/') {
   const wrapper = ({ children }: PropsWithChildren) => (
     <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>
   );
+  listenToNotifications(runtime);
   const app = renderRouter('./app', { initialUrl: url, wrapper });
   await flushUpdates();
   return app;

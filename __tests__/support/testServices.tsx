@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
+import { FakeNotificationService } from '@/dev/fakes/FakeNotificationService';
 import type { DateTimePickerProps } from '@/services/DateTimePickerProps';
 import type { Services } from '@/services/Services';
 
@@ -35,6 +36,7 @@ export function createTestServices() {
     },
     crashReports: { reportError: jest.fn() },
     restart: { restartApp: jest.fn().mockResolvedValue(undefined) },
+    notifications: new FakeNotificationService(Platform.OS === 'android' ? 'android' : 'ios'),
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
 }

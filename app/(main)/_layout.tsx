@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FamilyProvider } from '@/components/members/FamilyProvider';
+import { NotificationNavigator } from '@/components/reminders/NotificationNavigator';
 
 /** A link to a sub-screen opens it above the tabs. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -17,6 +18,7 @@ export default function MainLayout(): ReactNode {
         <Stack.Screen name="member-form" options={FORM_OPTIONS} />
         <Stack.Screen name="reminder" options={FORM_OPTIONS} />
       </Stack>
+      <NotificationNavigator />
     </FamilyProvider>
   );
 }

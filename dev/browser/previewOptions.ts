@@ -11,6 +11,8 @@ const previewOptionsSchema = z.object({
   recognition: z.enum(['fake', 'empty', 'offline']).optional(),
   /** The recognition server's address. */
   api: z.url().optional(),
+  /** Shows the banners of the Reminders tab. `restricted` is an Android phone without exact alarms. */
+  notifications: z.enum(['unasked', 'denied', 'restricted', 'failing']).optional(),
   /** Emulates the phone's text size setting. */
   fontScale: z.coerce.number().min(1).max(3).optional(),
   /** Shows the loading, error and recovery states. */

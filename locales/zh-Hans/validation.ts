@@ -9,5 +9,7 @@ export const validation: typeof en.validation = {
   lipidValueRequired: '请至少填写一项数值',
   futureTime: '时间不能晚于现在',
   futureDate: '日期不能晚于今天',
+  pastTime: '这个时间已过，请选择更晚的时间或日期',
+  dayRequired: '请至少选择一天',
   tooLong: '最多 {{max}} 个字',
 };

@@ -1,6 +1,18 @@
-import { SelectedMemberChip } from '@/components/members/MemberChip';
-import { TabScreen } from '@/components/navigation/TabScreen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function Screen() {
-  return <TabScreen title="reminders" control={<SelectedMemberChip />} />;
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { AddReminderButton } from '@/components/reminders/AddReminderButton';
+import { ReminderOverview } from '@/components/reminders/ReminderOverview';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useReminderRecords } from '@/hooks/useReminderRecords';
+
+export default function RemindersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useReminderRecords();
+  return (
+    <TabScreen title={t('common.tabs.reminders')} control={<AddReminderButton />}>
+      {query.data ? <ReminderOverview {...query.data} /> : <QueryFallback query={query} />}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { FlatCard } from '@/components/ui/FlatCard';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { rescheduleReminders } from '@/context/rescheduleReminders';
+import { useRuntime } from '@/context/RuntimeProvider';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useNotificationSettings } from '@/hooks/useNotificationSettings';
+
+/** Shows the most serious reason why reminders may not ring on time, if there is one. */
+export function DeliveryBanner(): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { access, hasSchedulingFailed } = useStore(runtime.notificationStore);
+  const { enableNotifications, openAppSettings, openAlarmSettings } = useNotificationSettings();
+
+  const problems = [
+    {
+      name: 'permission',
+      isPresent: access?.isPermitted === false,
+      tone: 'danger',
+      icon: 'notifications-off',
+      action: { label: t('reminders.problems.permission.action'), onPress: enableNotifications },
+    },
+    {
+      name: 'scheduling',
+      isPresent: hasSchedulingFailed,
+      tone: 'danger',
+      icon: 'alert-circle',
+      action: { label: t('common.retry'), onPress: () => rescheduleReminders(runtime) },
+    },
+    {
+      name: 'channel',
+      isPresent: access?.hasBlockedChannel === true,
+      tone: 'danger',
+      icon: 'notifications-off',
+      action: { label: t('common.openSettings'), onPress: openAppSettings },
+    },
+    {
+      name: 'exactAlarms',
+      isPresent: access?.hasExactAlarms === false,
+      tone: 'caution',
+      icon: 'time',
+      action: { label: t('common.openSettings'), onPress: openAlarmSettings },
+    },
+  ] as const;
+  const problem = problems.find(({ isPresent }) => isPresent);
+  if (!problem) return null;
+
+  const { name, tone, icon, action } = problem;
+  return (
+    <NoticeCard
+      tone={tone}
+      icon={icon}
+      title={t(`reminders.problems.${name}.title`)}
+      message={t(`reminders.problems.${name}.message`)}
+      action={action}
+    />
+  );
+}
+
+/** Links to the manufacturer's background settings, on phones that have them. Their state cannot be read. */
+export function PowerManagerLink(): ReactNode {
+  const { t } = useTranslation();
+  const { palette } = useAppTheme();
+  const hasPowerManager = useStore(useRuntime().notificationStore, ({ access }) => access?.hasPowerManager);
+  const { openPowerManagerSettings } = useNotificationSettings();
+  if (!hasPowerManager) return null;
+  return (
+    <FlatCard hasRows>
+      <ListRow
+        leading={<IconTile icon="battery-half" color={palette.secondaryText} />}
+        title={t('reminders.problems.powerManager.title')}
+        subtitle={t('reminders.problems.powerManager.message')}
+        onPress={openPowerManagerSettings}
+      />
+    </FlatCard>
+  );
+}
