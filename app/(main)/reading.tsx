@@ -1,5 +1,9 @@
-import { SubScreen } from '@/components/navigation/SubScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
-export default function Screen() {
-  return <SubScreen title="(main)/reading" />;
+import { ReadingScreen } from '@/components/entry/ReadingScreen';
+import type { ReadingRouteParams } from '@/components/navigation/openReadingForm';
+
+export default function ReadingRoute(): ReactNode {
+  return <ReadingScreen {...useLocalSearchParams<ReadingRouteParams>()} />;
 }

@@ -1,3 +1,41 @@
 import type { en } from '../en';
 
-export const entry: typeof en.entry = {};
+export const entry: typeof en.entry = {
+  addTitle: '添加记录',
+  editTitle: '编辑记录',
+  save: '保存记录',
+  saved: '已保存到{{name}}的记录',
+  savedTitle: '记录已保存',
+  delete: '删除记录',
+  deleteTitle: '删除这条记录？',
+  deleteMessage: '{{summary}}\n删除后无法恢复。',
+  deleted: '记录已删除',
+  notFoundTitle: '找不到这条记录',
+  notFoundMessage: '它可能已被删除。',
+  date: '日期',
+  time: '时间',
+  arm: '手臂',
+  arms: {
+    left: '左臂',
+    right: '右臂',
+  },
+  posture: '姿势',
+  unit: '单位',
+  glucoseValue: '血糖值',
+  glucoseType: '测量类型',
+  glucoseTypeRequired: '请选择测量时段',
+  notes: '备注',
+  notesPlaceholder: '有什么想记下的',
+  statusHints: {
+    bp: '输入后即显示分级',
+    glucose: '请输入数值并选择测量时段',
+    lipid: '填写一项即可保存',
+    body: '输入后即显示 BMI',
+  },
+  reference: {
+    below: '低于 {{limit}}',
+    atLeast: '{{limit}} 及以上',
+    normalRange: '正常范围 {{min}}–{{max}}',
+    normalBelow: '正常值低于 {{limit}}',
+  },
+};

@@ -1,3 +1,41 @@
 import type { en } from '../en';
 
-export const entry: typeof en.entry = {};
+export const entry: typeof en.entry = {
+  addTitle: '新增紀錄',
+  editTitle: '編輯紀錄',
+  save: '儲存紀錄',
+  saved: '已儲存至{{name}}的紀錄',
+  savedTitle: '紀錄已儲存',
+  delete: '刪除紀錄',
+  deleteTitle: '要刪除這筆紀錄嗎？',
+  deleteMessage: '{{summary}}\n刪除後無法復原。',
+  deleted: '紀錄已刪除',
+  notFoundTitle: '找不到這筆紀錄',
+  notFoundMessage: '它可能已被刪除。',
+  date: '日期',
+  time: '時間',
+  arm: '手臂',
+  arms: {
+    left: '左手',
+    right: '右手',
+  },
+  posture: '姿勢',
+  unit: '單位',
+  glucoseValue: '血糖值',
+  glucoseType: '測量類型',
+  glucoseTypeRequired: '請選擇測量時段',
+  notes: '備註',
+  notesPlaceholder: '有什麼想記下的',
+  statusHints: {
+    bp: '輸入後即顯示分級',
+    glucose: '請輸入數值並選擇測量時段',
+    lipid: '填寫一項即可儲存',
+    body: '輸入後即顯示 BMI',
+  },
+  reference: {
+    below: '低於 {{limit}}',
+    atLeast: '{{limit}} 以上',
+    normalRange: '正常範圍 {{min}}–{{max}}',
+    normalBelow: '正常值低於 {{limit}}',
+  },
+};

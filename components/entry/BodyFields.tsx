@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { LiveStatus } from './LiveStatus';
+import { NumberErrors } from './NumberErrors';
+import { NumberTile } from './NumberTile';
+import { TileRow } from './TileRow';
+
+export function BodyFields(): ReactNode {
+  return (
+    <>
+      <TileRow>
+        <NumberTile field="weightKg" isFirst />
+        <NumberTile field="heightCm" />
+      </TileRow>
+      <NumberErrors kind="body" />
+      <LiveStatus kind="body" />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { FieldError } from '@/components/ui/FieldError';
+import { SPACING } from '@/constants/tokens';
+import { GLUCOSE_TYPES } from '@/domain/measurement';
+import { changeGlucoseType } from '@/domain/readingForm';
+import { useLayout } from '@/hooks/useLayout';
+import { useFormValue, useReadingForm, useUpdateForm } from '@/hooks/useReadingForm';
+
+import { LiveStatus } from './LiveStatus';
+import { NumberErrors } from './NumberErrors';
+import { NumberTile } from './NumberTile';
+import { UnitChips } from './UnitChips';
+
+/** Narrower than two chips, so that they wrap into a column. */
+const UNIT_COLUMN_MAX_WIDTH = 110;
+
+export function GlucoseFields(): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const { control, getValues } = useReadingForm();
+  const { errors } = useFormState({ control });
+  const updateForm = useUpdateForm();
+  const glucoseType = useFormValue('glucoseType');
+
+  return (
+    <>
+      <View style={[styles.value, !isCompact && styles.row]}>
+        <View style={!isCompact && styles.tile}>
+          <NumberTile field="glucoseMgdl" isFirst />
+        </View>
+        {glucoseType !== 'hba1c' && (
+          <View style={!isCompact && styles.unitColumn}>
+            <UnitChips unitField="glucoseUnit" />
+          </View>
+        )}
+      </View>
+      <NumberErrors kind="glucose" />
+      <FieldError message={errors.glucoseType && t('entry.glucoseTypeRequired')} />
+      <View style={styles.types}>
+        <ChoiceChips
+          label={t('entry.glucoseType')}
+          choices={GLUCOSE_TYPES.map((type) => ({ value: type, label: t(`readings.glucoseTypes.${type}`) }))}
+          value={glucoseType}
+          onChange={(type) => updateForm(changeGlucoseType(getValues(), type))}
+        />
+      </View>
+      <LiveStatus kind="glucose" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  tile: { flex: 1 },
+  unitColumn: { maxWidth: UNIT_COLUMN_MAX_WIDTH },
+  types: { paddingTop: SPACING.xs },
+});

@@ -1,0 +1,92 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '@/components/ui/AppButton';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppIconButton } from '@/components/ui/AppIconButton';
+import { AppText } from '@/components/ui/AppText';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { METRIC_ICONS } from '@/constants/icons';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
+import type { ReadingKind } from '@/domain/measurement';
+import { hasPhotoValues } from '@/domain/readingForm';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFormSelector } from '@/hooks/useReadingForm';
+
+import { BodyFields } from './BodyFields';
+import { GlucoseFields } from './GlucoseFields';
+import { LipidFields } from './LipidFields';
+import { PressureFields } from './PressureFields';
+import { UnitChips } from './UnitChips';
+
+const FIELDS_BY_KIND: Record<ReadingKind, ComponentType> = {
+  bp: PressureFields,
+  glucose: GlucoseFields,
+  lipid: LipidFields,
+  body: BodyFields,
+};
+
+interface ValueCardProps {
+  kind: ReadingKind;
+  /** Leave it out where a photo cannot fill the form. */
+  onOpenCamera?: () => void;
+}
+
+function CardHeader({ kind, onOpenCamera }: ValueCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { palette } = useAppTheme();
+  const isFromPhoto = useFormSelector(hasPhotoValues);
+
+  if (onOpenCamera && isFromPhoto) {
+    return (
+      <View style={styles.header}>
+        <AppIcon name="scan" size={18} color={palette.primary} />
+        <AppText role="alert" variant="captionStrong" color={palette.primary} style={styles.photoMessage}>
+          {t('photo.filled')}
+        </AppText>
+        <View style={styles.retake}>
+          <AppIconButton
+            icon="camera-outline"
+            label={t('photo.retake')}
+            color={palette.secondaryText}
+            onPress={onOpenCamera}
+          />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.header, styles.wrapping]}>
+      <View style={styles.title}>
+        <AppIcon name={METRIC_ICONS[kind]} size={18} color={palette.metric[kind]} />
+        <SectionLabel>{t(`readings.kinds.${kind}`)}</SectionLabel>
+      </View>
+      {kind === 'lipid' && <UnitChips unitField="lipidUnit" />}
+      {onOpenCamera && (kind === 'bp' || kind === 'glucose') && (
+        <AppButton variant="pill" icon="camera" label={t('readings.fromPhoto')} onPress={onOpenCamera} />
+      )}
+    </View>
+  );
+}
+
+/** The number fields of one metric, with their live status. */
+export function ValueCard({ kind, onOpenCamera }: ValueCardProps): ReactNode {
+  const Fields = FIELDS_BY_KIND[kind];
+  return (
+    <GradientCard style={styles.card}>
+      <CardHeader kind={kind} onOpenCamera={onOpenCamera} />
+      <Fields />
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
+  title: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  photoMessage: { flex: 1 },
+  retake: { marginRight: -10 },
+});
