@@ -7,6 +7,7 @@ import { DeviceKeyStoreService } from '@/services/DeviceKeyStoreService';
 import { DeviceLinkService } from '@/services/DeviceLinkService';
 import { DeviceNotificationService } from '@/services/DeviceNotificationService';
 import { DeviceRandomService } from '@/services/DeviceRandomService';
+import { DeviceRecognitionService } from '@/services/DeviceRecognitionService';
 import { DeviceRestartService } from '@/services/DeviceRestartService';
 import { SentryCrashReportService } from '@/services/SentryCrashReportService';
 
@@ -19,6 +20,7 @@ registerApp(
     random: new DeviceRandomService(),
     files: new DeviceFileService(),
     images: new DeviceImageService(),
+    recognition: new DeviceRecognitionService(process.env.EXPO_PUBLIC_API_URL),
     links: new DeviceLinkService(),
     notifications: new DeviceNotificationService(),
     crashReports: new SentryCrashReportService(process.env.EXPO_PUBLIC_SENTRY_DSN),

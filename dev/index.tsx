@@ -13,9 +13,11 @@ import { BrowserKeyStoreService } from './browser/BrowserKeyStoreService';
 import { BrowserLinkService } from './browser/BrowserLinkService';
 import { BrowserRestartService } from './browser/BrowserRestartService';
 import { BrowserNotificationService } from './browser/BrowserNotificationService';
+import { BrowserRecognitionService } from './browser/BrowserRecognitionService';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { readPreviewOptions } from './browser/previewOptions';
 import { withDemoFamily } from './demo/withDemoFamily';
+import { FakeRecognitionService } from './fakes/FakeRecognitionService';
 
 const options = readPreviewOptions();
 if (options.fontScale !== undefined) emulateFontScale(options.fontScale);
@@ -26,6 +28,10 @@ const runtime = createRuntime({
   random: new DeviceRandomService(),
   files: new BrowserFileService(options.fault),
   images: new BrowserImageService(),
+  recognition:
+    options.recognition === undefined
+      ? new BrowserRecognitionService(options.api)
+      : new FakeRecognitionService(options.recognition),
   links: new BrowserLinkService(),
   notifications: new BrowserNotificationService(options.notifications),
   crashReports: new BrowserCrashReportService(),

@@ -9,6 +9,7 @@ import type { KeyStoreService } from './KeyStoreService';
 import type { LinkService } from './LinkService';
 import type { NotificationService } from './NotificationService';
 import type { RandomService } from './RandomService';
+import type { RecognitionService } from './RecognitionService';
 import type { RestartService } from './RestartService';
 
 /** Every capability of the platform. An entry point creates them and hands them to `registerApp`. */
@@ -18,6 +19,7 @@ export interface Services {
   random: RandomService;
   files: FileService;
   images: ImageService;
+  recognition: RecognitionService;
   links: LinkService;
   notifications: NotificationService;
   crashReports: CrashReportService;

@@ -1,6 +1,7 @@
 import { Platform, View } from 'react-native';
 
 import { FakeNotificationService } from '@/dev/fakes/FakeNotificationService';
+import { FakeRecognitionService } from '@/dev/fakes/FakeRecognitionService';
 import type { DateTimePickerProps } from '@/services/DateTimePickerProps';
 import type { Services } from '@/services/Services';
 
@@ -30,6 +31,7 @@ export function createTestServices() {
       createThumbnailBase64: jest.fn().mockResolvedValue('/9j/'),
       deleteImage: jest.fn(),
     },
+    recognition: new FakeRecognitionService(),
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openAppSettings: jest.fn().mockResolvedValue(undefined),
