@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 /** One option of a single-choice control. */
 export interface Choice<Value> {
   value: Value;

@@ -18,6 +18,8 @@ export function RadioList<Value>({ label, choices, value, onChange }: ChoiceCont
           <ListRow
             key={String(choice.value)}
             title={choice.label}
+            subtitle={choice.detail}
+            leading={choice.leading}
             subtitle={choice.description}
             isChecked={isChecked}
             onPress={() => onChange(choice.value)}
