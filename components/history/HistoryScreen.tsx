@@ -26,7 +26,7 @@ const SIDE_COLUMN_WIDTH = 320;
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { selectedMember } = useFamily();
-  const { hasTwoColumns } = useLayout();
+  const { hasTwoColumns, isShort } = useLayout();
   const padding = useTabContentPadding();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [kind, setKind] = useState<ReadingKind | null>(null);
@@ -94,7 +94,11 @@ export function HistoryScreen(): ReactNode {
           ListHeaderComponent={hasTwoColumns ? null : controls}
           ListEmptyComponent={
             <View style={styles.fallback}>
-              {history.data ? emptyState : <QueryFallback query={history} />}
+              {history.data ? (
+                <View style={!isShort && styles.lowered}>{emptyState}</View>
+              ) : (
+                <QueryFallback query={history} />
+              )}
             </View>
           }
           ListFooterComponent={
@@ -111,5 +115,6 @@ const styles = StyleSheet.create({
   sideColumn: { flexGrow: 0, width: SIDE_COLUMN_WIDTH },
   sideColumnContent: { paddingRight: SPACING.xs },
   controls: { gap: SPACING.card },
+  lowered: { paddingTop: 2 * SPACING.xl },
   fallback: { paddingTop: SPACING.lg },
 });

@@ -18,7 +18,7 @@ export function FrostedBackdrop({ color, borderRadius }: FrostedBackdropProps): 
     <View style={[styles.backdrop, { borderRadius }]}>
       {hasBlur && <BlurView intensity={80} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />}
       <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: withOpacity(color, hasBlur ? 0.6 : 0.98) }]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: withOpacity(color, hasBlur ? 0.6 : 0.995) }]}
       />
     </View>
   );

@@ -10,7 +10,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { RadioList } from '@/components/ui/RadioList';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
-import { getPalette } from '@/constants/palette';
+import { getPalette, ON_GRAPHIC_COLOR } from '@/constants/palette';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '@/constants/tokens';
 import { type Accent, ACCENTS, THEME_SETTINGS } from '@/domain/settings';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -20,7 +20,7 @@ function AccentSwatch({ accent }: { accent: Accent }): ReactNode {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
   const isChecked = useSetting('accent') === accent;
-  const { primary, onPrimary } = getPalette(useAppTheme().dark ? 'dark' : 'light', accent);
+  const color = getPalette(useAppTheme().dark ? 'dark' : 'light', accent).accent;
   return (
     <Touchable
       role="radio"
@@ -28,8 +28,8 @@ function AccentSwatch({ accent }: { accent: Accent }): ReactNode {
       onPress={() => updateSettings({ accent })}
       style={styles.swatch}
     >
-      <View style={[styles.circle, { backgroundColor: primary }]}>
-        {isChecked && <AppIcon name="checkmark" size={28} color={onPrimary} />}
+      <View style={[styles.circle, { backgroundColor: color }]}>
+        {isChecked && <AppIcon name="checkmark" size={28} color={ON_GRAPHIC_COLOR} />}
       </View>
       <AppText variant="callout" isSecondary={!isChecked} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {t(`settings.accents.${accent}`)}

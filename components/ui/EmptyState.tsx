@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },
   upperBadge: { top: 0, right: -10, width: 42, height: 42 },
   lowerBadge: { bottom: 4, left: -10, width: 36, height: 36 },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 290 },
   actions: { width: '100%', maxWidth: 300, gap: SPACING.sm, marginTop: SPACING.card },
 });

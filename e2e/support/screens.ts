@@ -85,6 +85,8 @@ export function defineTour(
         page,
         t: createI18n(resolveLanguage(settings.language ?? 'en', [])).t,
         async capture(name) {
+          // A phone has no hover state.
+          await page.mouse.move(0, 0);
           // Paper's transitions do not follow the reduced-motion setting in a browser.
           await page.waitForTimeout(500);
           const directory = process.env.SCREENSHOT_DIRECTORY;
