@@ -6,6 +6,7 @@ import { DeviceImageService } from '@/services/DeviceImageService';
 import { DeviceKeyStoreService } from '@/services/DeviceKeyStoreService';
 import { DeviceLinkService } from '@/services/DeviceLinkService';
 import { DeviceNotificationService } from '@/services/DeviceNotificationService';
+import { DevicePrintService } from '@/services/DevicePrintService';
 import { DeviceRandomService } from '@/services/DeviceRandomService';
 import { DeviceRecognitionService } from '@/services/DeviceRecognitionService';
 import { DeviceRestartService } from '@/services/DeviceRestartService';
@@ -22,6 +23,7 @@ registerApp(
     images: new DeviceImageService(),
     recognition: new DeviceRecognitionService(process.env.EXPO_PUBLIC_API_URL),
     links: new DeviceLinkService(),
+    print: new DevicePrintService(),
     notifications: new DeviceNotificationService(),
     crashReports: new SentryCrashReportService(process.env.EXPO_PUBLIC_SENTRY_DSN),
     restart: new DeviceRestartService(),

@@ -14,6 +14,7 @@ import { BrowserLinkService } from './browser/BrowserLinkService';
 import { BrowserRestartService } from './browser/BrowserRestartService';
 import { BrowserNotificationService } from './browser/BrowserNotificationService';
 import { BrowserRecognitionService } from './browser/BrowserRecognitionService';
+import { BrowserPrintService } from './browser/BrowserPrintService';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { readPreviewOptions } from './browser/previewOptions';
 import { withDemoFamily } from './demo/withDemoFamily';
@@ -33,6 +34,7 @@ const runtime = createRuntime({
       ? new BrowserRecognitionService(options.api)
       : new FakeRecognitionService(options.recognition),
   links: new BrowserLinkService(),
+  print: new BrowserPrintService(),
   notifications: new BrowserNotificationService(options.notifications),
   crashReports: new BrowserCrashReportService(),
   restart: new BrowserRestartService(),

@@ -8,6 +8,7 @@ import type { ImageService } from './ImageService';
 import type { KeyStoreService } from './KeyStoreService';
 import type { LinkService } from './LinkService';
 import type { NotificationService } from './NotificationService';
+import type { PrintService } from './PrintService';
 import type { RandomService } from './RandomService';
 import type { RecognitionService } from './RecognitionService';
 import type { RestartService } from './RestartService';
@@ -21,6 +22,7 @@ export interface Services {
   images: ImageService;
   recognition: RecognitionService;
   links: LinkService;
+  print: PrintService;
   notifications: NotificationService;
   crashReports: CrashReportService;
   restart: RestartService;

@@ -32,6 +32,13 @@ export function createTestServices() {
       deleteImage: jest.fn(),
     },
     recognition: new FakeRecognitionService(),
+    print: {
+      printToFile: jest.fn(async (_html: string, baseName: string) => ({
+        uri: 'file:///cache/Print/report.pdf',
+        name: `${baseName}.pdf`,
+        mimeType: 'application/pdf',
+      })),
+    },
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openAppSettings: jest.fn().mockResolvedValue(undefined),

@@ -1,3 +1,62 @@
 import type { en } from '../en';
 
-export const reports: typeof en.reports = {};
+export const reports: typeof en.reports = {
+  format: '格式',
+  formats: {
+    pdf: 'PDF',
+    image: '图片',
+    text: '文字摘要',
+  },
+  share: {
+    pdf: '分享 PDF',
+    image: '分享图片',
+    text: '分享文字',
+  },
+  preparing: '正在准备…',
+  pdfTitle: '给医生看的报告',
+  pdfDetail: '一页摘要，后附每条记录',
+  scope: '包含',
+  allMetrics: '全部指标',
+  includeNotes: '包含备注',
+  failedTitle: '未能分享',
+  failedMessage: '您的记录没有被改动，请重试。',
+  tooLargeTitle: '记录太多，一份 PDF 放不下',
+  tooLargeMessage:
+    '一份 PDF 最多包含 {{max, number}} 条记录，这次有 {{readingCount, number}} 条。请选择较短的时间范围。',
+  shortDisclaimer: '由家脉记录，仅供参考。如有异常结果，请咨询医生。',
+  documentTitle: '家脉家庭测量报告',
+  created: '生成于 {{date}}',
+  born: '出生日期 {{date}}',
+  coverage_one: '{{count}} 天中 {{recordedDayCount}} 天有记录，共 {{readings}}',
+  coverage_other: '{{count}} 天中 {{recordedDayCount}} 天有记录，共 {{readings}}',
+  dayPartAverages: {
+    morning: '早晨平均',
+    evening: '晚间平均',
+  },
+  dayPartHours: {
+    morning: '04:00–11:59',
+    evening: '18:00–03:59',
+  },
+  typeAverage: '{{type}}平均',
+  inThisPeriod: '本期间内',
+  statistics: '统计',
+  references: '参考值',
+  homeAverage: '家庭血压平均值',
+  earlierLows_one: '更早的 {{count}} 次低血糖在血糖日志中以 ▼ 标出。',
+  earlierLows_other: '更早的 {{count}} 次低血糖在血糖日志中以 ▼ 标出。',
+  everyReading: '{{metric}}：全部记录',
+  logbook: {
+    title: '血糖日志',
+    medicatedMark: '药',
+    exercisedMark: '动',
+  },
+  columns: {
+    date: '日期',
+    time: '日期和时间',
+    status: '等级',
+    details: '测量情况',
+    note: '备注',
+    range: '范围',
+    count: '次数',
+  },
+};

@@ -1,3 +1,56 @@
 import type { en } from '../en';
 
-export const trends: typeof en.trends = {};
+export const trends: typeof en.trends = {
+  range: '时间范围',
+  presetRange: '{{dayCount}} 天',
+  customRange: '自定义',
+  firstDay: '开始日期',
+  lastDay: '结束日期',
+  rangeLimit: '最长 {{yearCount}} 年',
+  glucoseType: '测量类型',
+  allTypes: '全部',
+  bodyField: '图表显示的数值',
+  export: '导出',
+  readingCount_one: '{{count}} 次测量',
+  readingCount_other: '{{count}} 次测量',
+  chartSummary: '趋势图，{{readings}}，{{range}}。',
+  statistics: {
+    average: '平均',
+    maximum: '最高',
+    minimum: '最低',
+    latest: '最近一次',
+  },
+  statisticsSentence: '{{label}}（{{unit}}）：平均 {{average}}，最高 {{maximum}}，最低 {{minimum}}',
+  change: {
+    title_one: '与前 {{count}} 天相比',
+    title_other: '与前 {{count}} 天相比',
+    unavailable: '那段时间没有记录，无法比较。',
+  },
+  shares: '各等级占比',
+  dayParts: {
+    morning: '早晨',
+    evening: '晚间',
+  },
+  homeLimit: {
+    title: '平均值已达到家庭血压的常用上限 {{limit}}。',
+    message: '请把这份报告给医生看看。',
+  },
+  byType: '各类型平均值',
+  lows: '低血糖次数',
+  latestHba1c: '最近糖化血红蛋白',
+  notRecorded: '暂无记录',
+  limits: {
+    below: '{{label}}：低于 {{limit}}',
+    from: '{{label}}：{{limit}} 及以上',
+    normalFasting: '空腹正常',
+    normalAfterMeal: '餐后正常',
+  },
+  empty: {
+    title: '还没有趋势',
+    message: '为{{name}}添加一条记录后，这里就会显示图表和平均值。',
+    rangeTitle: '这段时间没有记录',
+    latestDay: '最近一次是{{date}}。',
+    typeMessage: '还没有这种类型的记录。',
+    showRecorded: '查看已有记录',
+  },
+};

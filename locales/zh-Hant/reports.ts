@@ -1,3 +1,62 @@
 import type { en } from '../en';
 
-export const reports: typeof en.reports = {};
+export const reports: typeof en.reports = {
+  format: '格式',
+  formats: {
+    pdf: 'PDF',
+    image: '圖片',
+    text: '文字摘要',
+  },
+  share: {
+    pdf: '分享 PDF',
+    image: '分享圖片',
+    text: '分享文字',
+  },
+  preparing: '準備中…',
+  pdfTitle: '給醫師看的報告',
+  pdfDetail: '一頁摘要，後附每筆紀錄',
+  scope: '包含',
+  allMetrics: '全部項目',
+  includeNotes: '包含備註',
+  failedTitle: '無法分享',
+  failedMessage: '您的紀錄沒有被更動，請再試一次。',
+  tooLargeTitle: '紀錄太多，一份 PDF 放不下',
+  tooLargeMessage:
+    '一份 PDF 最多包含 {{max, number}} 筆紀錄，這次有 {{readingCount, number}} 筆。請選擇較短的時間範圍。',
+  shortDisclaimer: '由家脈記錄，僅供參考。如有異常結果，請諮詢醫師。',
+  documentTitle: '家脈居家量測報告',
+  created: '製表日期 {{date}}',
+  born: '出生日期 {{date}}',
+  coverage_one: '{{count}} 天中 {{recordedDayCount}} 天有紀錄，共 {{readings}}',
+  coverage_other: '{{count}} 天中 {{recordedDayCount}} 天有紀錄，共 {{readings}}',
+  dayPartAverages: {
+    morning: '早上平均',
+    evening: '晚上平均',
+  },
+  dayPartHours: {
+    morning: '04:00–11:59',
+    evening: '18:00–03:59',
+  },
+  typeAverage: '{{type}}平均',
+  inThisPeriod: '本期間內',
+  statistics: '統計',
+  references: '參考值',
+  homeAverage: '居家血壓平均值',
+  earlierLows_one: '更早的 {{count}} 次低血糖在血糖日誌中以 ▼ 標示。',
+  earlierLows_other: '更早的 {{count}} 次低血糖在血糖日誌中以 ▼ 標示。',
+  everyReading: '{{metric}}：全部紀錄',
+  logbook: {
+    title: '血糖日誌',
+    medicatedMark: '藥',
+    exercisedMark: '動',
+  },
+  columns: {
+    date: '日期',
+    time: '日期和時間',
+    status: '等級',
+    details: '量測情況',
+    note: '備註',
+    range: '範圍',
+    count: '次數',
+  },
+};

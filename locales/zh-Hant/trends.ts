@@ -1,3 +1,56 @@
 import type { en } from '../en';
 
-export const trends: typeof en.trends = {};
+export const trends: typeof en.trends = {
+  range: '時間範圍',
+  presetRange: '{{dayCount}} 天',
+  customRange: '自訂',
+  firstDay: '開始日期',
+  lastDay: '結束日期',
+  rangeLimit: '最長 {{yearCount}} 年',
+  glucoseType: '量測類型',
+  allTypes: '全部',
+  bodyField: '圖表顯示的數值',
+  export: '匯出',
+  readingCount_one: '{{count}} 次量測',
+  readingCount_other: '{{count}} 次量測',
+  chartSummary: '趨勢圖，{{readings}}，{{range}}。',
+  statistics: {
+    average: '平均',
+    maximum: '最高',
+    minimum: '最低',
+    latest: '最近一次',
+  },
+  statisticsSentence: '{{label}}（{{unit}}）：平均 {{average}}，最高 {{maximum}}，最低 {{minimum}}',
+  change: {
+    title_one: '與前 {{count}} 天相比',
+    title_other: '與前 {{count}} 天相比',
+    unavailable: '那段時間沒有紀錄，無法比較。',
+  },
+  shares: '各等級占比',
+  dayParts: {
+    morning: '早上',
+    evening: '晚上',
+  },
+  homeLimit: {
+    title: '平均值已達到居家血壓的常用上限 {{limit}}。',
+    message: '請把這份報告給醫師看看。',
+  },
+  byType: '各類型平均值',
+  lows: '低血糖次數',
+  latestHba1c: '最近糖化血色素',
+  notRecorded: '尚無紀錄',
+  limits: {
+    below: '{{label}}：低於 {{limit}}',
+    from: '{{label}}：{{limit}} 以上',
+    normalFasting: '空腹正常',
+    normalAfterMeal: '飯後正常',
+  },
+  empty: {
+    title: '還沒有趨勢',
+    message: '為{{name}}新增一筆紀錄後，這裡就會顯示圖表和平均值。',
+    rangeTitle: '這段時間沒有紀錄',
+    latestDay: '最近一次是{{date}}。',
+    typeMessage: '還沒有這種類型的紀錄。',
+    showRecorded: '查看已有紀錄',
+  },
+};
