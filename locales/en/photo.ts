@@ -19,7 +19,7 @@ export const photo = {
     accept: 'Continue',
   },
   allowCamera: 'Allow camera',
-  obstacles: {
+  cameraProblems: {
     asking: {
       title: 'Kinpulse needs the camera',
       message: 'It is used only to photograph your monitor or meter.',
@@ -44,7 +44,7 @@ export const photo = {
     },
     unavailable: {
       title: 'Recognition unavailable, enter manually',
-      message: 'Reading a photo needs an internet connection.',
+      message: 'Check your connection, or try again later.',
     },
   },
 };

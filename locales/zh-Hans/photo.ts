@@ -21,7 +21,7 @@ export const photo: typeof en.photo = {
     accept: '继续',
   },
   allowCamera: '允许使用相机',
-  obstacles: {
+  cameraProblems: {
     asking: {
       title: '家脉需要使用相机',
       message: '相机仅用于拍摄血压计或血糖仪。',
@@ -46,7 +46,7 @@ export const photo: typeof en.photo = {
     },
     unavailable: {
       title: '识别不可用，请手动输入',
-      message: '识别照片需要连接网络。',
+      message: '请检查网络，或稍后再试。',
     },
   },
 };

@@ -21,7 +21,7 @@ export const photo: typeof en.photo = {
     accept: '繼續',
   },
   allowCamera: '允許使用相機',
-  obstacles: {
+  cameraProblems: {
     asking: {
       title: '家脈需要使用相機',
       message: '相機僅用於拍攝血壓計或血糖機。',
@@ -46,7 +46,7 @@ export const photo: typeof en.photo = {
     },
     unavailable: {
       title: '無法使用辨識，請手動輸入',
-      message: '辨識照片需要連上網路。',
+      message: '請檢查網路，或稍後再試。',
     },
   },
 };
