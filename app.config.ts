@@ -51,6 +51,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    './plugins/withReminderResources',
     '@react-native-community/datetimepicker',
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],

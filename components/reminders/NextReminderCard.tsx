@@ -53,10 +53,7 @@ export function NextReminderCard({ upcoming, now }: NextReminderCardProps): Reac
     <TemplateIcon template={reminder.template} size={AVATAR_SIZE} />
   );
   return (
-    <Touchable
-      aria-label={[label, reminder.title, details].join(', ')}
-      onPress={() => openReminderForm({ id: reminder.id })}
-    >
+    <Touchable onPress={() => openReminderForm({ id: reminder.id })}>
       <GradientCard style={styles.card}>
         <SectionLabel>{label}</SectionLabel>
         <View style={styles.row}>
