@@ -25,7 +25,8 @@ async function recordDose(runtime: AppRuntime, trigger: ReminderTrigger): Promis
   try {
     const storage = await runtime.getStorage();
     await storage.doses.record({ ...getDoseKey(trigger, takenAt), takenAt });
-  } catch {
+  } catch (error) {
+    runtime.services.crashReports.reportError(error);
     return displayFailure(runtime, 'takenFailedBody');
   }
   await runtime.refreshQueries();

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { planSchedule } from '@/domain/planSchedule';
+import { getDeliveryWaitMs, planSchedule } from '@/domain/planSchedule';
 import type { Reminder } from '@/domain/reminder';
 import { toDayNumber } from '@/domain/time';
 import { isReminderTrigger, type ReminderTrigger, type Trigger } from '@/domain/trigger';
@@ -54,6 +54,8 @@ async function applySchedule(
   runtime.notificationStore.setState({ access });
 
   const pending = await notifications.listPending();
+  const waitMs = getDeliveryWaitMs(pending, Date.now(), notifications.capabilities);
+  if (waitMs > 0) await new Promise((resolve) => setTimeout(resolve, waitMs));
   const displayed = await notifications.listDisplayed();
   const { triggers, overdue, obsoleteIds } = planSchedule({
     reminders,
@@ -79,17 +81,18 @@ async function applySchedule(
  * Calls are idempotent and run one at a time. A failure shows a toast, and a banner until a later success.
  */
 export function rescheduleReminders(runtime: AppRuntime, options: RescheduleOptions = {}): Promise<boolean> {
-  const { notificationStore, toastStore, i18n } = runtime;
+  const { services, notificationStore, toastStore, i18n } = runtime;
   return scheduleMutex.runExclusive(async () => {
     try {
       // A trigger that becomes due between planning and creation is rejected; the retry plans anew.
       await applySchedule(runtime, options).catch(() => applySchedule(runtime, options));
       notificationStore.setState({ hasSchedulingFailed: false });
       return true;
-    } catch {
+    } catch (error) {
       notificationStore.setState({ hasSchedulingFailed: true });
       // iOS rejects triggers without permission, which has its own banner.
       if (notificationStore.getState().access?.isPermitted !== false) {
+        services.crashReports.reportError(error);
         toastStore.setState({ toast: { message: i18n.t('reminders.problems.scheduling.title') } });
       }
       return false;

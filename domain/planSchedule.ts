@@ -15,6 +15,9 @@ import {
 /** A notification that is later than this would be mistaken for the next dose. */
 const MAX_DELIVERY_DELAY_MS = 12 * millisecondsInHour;
 
+/** How long before and after its time a calendar trigger may be in the middle of its delivery. */
+const DELIVERY_WINDOW_MS = 2000;
+
 export interface ScheduleState {
   reminders: Reminder[];
   /** At least those of the last seven days. */
@@ -77,6 +80,26 @@ function skipTakenDose(reminder: Reminder, { doses, now, capabilities }: Schedul
   return reminder.repeat === 'once'
     ? { ...reminder, enabled: false }
     : { ...reminder, startDate: formatIsoDate(today + 1) };
+}
+
+/** Returns how long to wait before `pending` is replaced, so that a calendar trigger that is firing is not lost. */
+export function getDeliveryWaitMs(
+  pending: Trigger[],
+  now: number,
+  { repeatMode }: SchedulingCapabilities,
+): number {
+  if (repeatMode === 'interval') return 0;
+  const waits = pending
+    .filter(isReminderTrigger)
+    .map((trigger) => {
+      const { dueDate } = getDoseKey(trigger, now + DELIVERY_WINDOW_MS);
+      return trigger.kind === 'snooze'
+        ? trigger.timestamp
+        : getDueTimestamp(parseIsoDate(dueDate), trigger.time);
+    })
+    .filter((timestamp) => Math.abs(timestamp - now) < DELIVERY_WINDOW_MS)
+    .map((timestamp) => timestamp + DELIVERY_WINDOW_MS - now);
+  return Math.max(0, ...waits);
 }
 
 /** Decides what the system must hold and show, keeping pending snoozes and undelivered alarms. */

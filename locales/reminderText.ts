@@ -27,7 +27,7 @@ function describeRepeat(recurrence: Recurrence, dates: DateFormatter, t: TFuncti
   const { repeat, startDate, monthDay } = recurrence;
   if (repeat === 'once')
     return t('reminders.recurrence.once', {
-      day: dates.formatRelativeDay(parseIsoDate(startDate), 'weekday'),
+      day: dates.formatDay(parseIsoDate(startDate), 'weekday'),
     });
   if (repeat === 'monthly' && monthDay !== null) {
     const key = monthDay > SHORTEST_MONTH_DAY_COUNT ? 'monthlyOrLast' : 'monthly';

@@ -126,6 +126,20 @@ it.each(['android', 'ios'] as const)(
   },
 );
 
+it.each(['daily', 'once'] as const)(
+  'lets iOS finish delivering a %s reminder before replacing it',
+  async (repeat) => {
+    const app = await startBackgroundApp('ios', START, {
+      reminders: [makeReminder({ repeat, startDate: '2027-01-11' })],
+    });
+    app.notifications.deliveryDelayMs = 1000;
+    await app.reschedule();
+    await advanceTo('2027-01-11T08:00');
+    await Promise.all([app.reschedule(), advanceTo('2027-01-11T09:00')]);
+    expect(app.listDeliveryTimes()).toEqual(['01-11 08:00']);
+  },
+);
+
 it('does not fire at once when an edit moves the time into the past', async () => {
   const app = await startBackgroundApp('android', START, { reminders: [makeReminder()] });
   await app.storage.reminders.save([makeReminder({ time: '06:00' })]);

@@ -76,7 +76,7 @@ describe('reschedules', () => {
 
   it('after a change of language', async () => {
     const app = await renderApp({ reminders });
-    act(() => app.runtime.settingsStore.setState({ language: 'zhHans' }));
+    await act(async () => app.runtime.settingsStore.setState({ language: 'zhHans' }));
     await flushUpdates();
     expect(await deliverNextMinute(app)).toMatchObject([{ labels: { actions: { taken: '已用药' } } }]);
   });
@@ -131,6 +131,15 @@ describe('banners', () => {
     expect(screen.getByText('Reminders cannot ring')).toBeOnTheScreen();
     services.notifications.access.isPermitted = true;
     await returnToForeground();
+    expect(screen.queryByText('Reminders cannot ring')).toBeNull();
+  });
+
+  it('shows none while every reminder is off', async () => {
+    await renderApp({
+      url,
+      reminders: [makeReminder({ enabled: false })],
+      services: createServicesWithoutPermission(false),
+    });
     expect(screen.queryByText('Reminders cannot ring')).toBeNull();
   });
 

@@ -24,7 +24,7 @@ export async function startBackgroundApp(platform: 'android' | 'ios', time: stri
   const storage = await openTestStorage(records);
   const notifications = new FakeNotificationService(platform);
   const runtime = {
-    services: { notifications },
+    services: { notifications, crashReports: { reportError: jest.fn() } },
     notificationStore: createNotificationStore(),
     toastStore: createStore(() => ({ toast: null })),
     i18n: createI18n('en'),

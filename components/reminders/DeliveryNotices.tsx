@@ -8,15 +8,21 @@ import { ListRow } from '@/components/ui/ListRow';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { rescheduleReminders } from '@/context/rescheduleReminders';
 import { useRuntime } from '@/context/RuntimeProvider';
+import { isPast } from '@/domain/reminderForm';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useNotificationSettings } from '@/hooks/useNotificationSettings';
+import { useReminderRecords } from '@/hooks/useReminderRecords';
 
-/** Shows the most serious reason why reminders may not ring on time, if there is one. */
+/** Shows the most serious reason why reminders may not ring on time, while any reminder is due to ring. */
 export function DeliveryBanner(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { access, hasSchedulingFailed } = useStore(runtime.notificationStore);
   const { enableNotifications, openAppSettings, openAlarmSettings } = useNotificationSettings();
+  const now = useCurrentMinute();
+  const { data: records } = useReminderRecords();
+  if (!records?.reminders.some((reminder) => reminder.enabled && !isPast(reminder, now))) return null;
 
   const problems = [
     {

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.card,
-    minHeight: 72,
+    minHeight: 76,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
