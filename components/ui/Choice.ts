@@ -6,6 +6,8 @@ export interface Choice<Value> {
   label: string;
   /** Shown below the label by `RadioList`. */
   description?: string;
+  /** An icon or avatar, shown before the label by `RadioList`. */
+  leading?: ReactNode;
 }
 
 export interface ChoiceControlProps<Value> {

@@ -18,7 +18,6 @@ export function RadioList<Value>({ label, choices, value, onChange }: ChoiceCont
           <ListRow
             key={String(choice.value)}
             title={choice.label}
-            subtitle={choice.detail}
             leading={choice.leading}
             subtitle={choice.description}
             isChecked={isChecked}
