@@ -32,6 +32,7 @@ const IGNORED_PATTERNS = [
   /\b\d{1,2}:\d{2}(:\d{2})?/g,
   new RegExp(String.raw`\b${DAY}[-/]${DAY}(?:[-/]\d{2,4})?\b`, 'g'),
   new RegExp(String.raw`\b${DAY}\.${DAY}\.\d{2,4}\b`, 'g'),
+  /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? ?\d{1,2}\b/g,
   /\d+ ?[年月日时時]/g,
   // Quantities that the app does not read from a photo.
   /[\d.,]+ ?(%|°|kpa|kg)/g,

@@ -74,5 +74,5 @@ export function describeReference(
 
 export function describeLipidReference(field: LipidField, unit: ConcentrationUnit, t: TFunction): string {
   const limit = formatLipidLimit(LIPID_LIMITS_MGDL[field], unit, field);
-  return t(field === 'hdlMgdl' ? 'entry.reference.atLeast' : 'entry.reference.below', { limit });
+  return t(field === 'hdlMgdl' ? 'entry.reference.normalAtLeast' : 'entry.reference.normalBelow', { limit });
 }

@@ -16,9 +16,6 @@ import { NumberErrors } from './NumberErrors';
 import { NumberTile } from './NumberTile';
 import { UnitChips } from './UnitChips';
 
-/** Narrower than two chips, so that they wrap into a column. */
-const UNIT_COLUMN_MAX_WIDTH = 110;
-
 export function GlucoseFields(): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
@@ -33,11 +30,7 @@ export function GlucoseFields(): ReactNode {
         <View style={!isCompact && styles.tile}>
           <NumberTile field="glucoseMgdl" isFirst />
         </View>
-        {glucoseType !== 'hba1c' && (
-          <View style={!isCompact && styles.unitColumn}>
-            <UnitChips unitField="glucoseUnit" />
-          </View>
-        )}
+        {glucoseType !== 'hba1c' && <UnitChips unitField="glucoseUnit" isVertical={!isCompact} />}
       </View>
       <NumberErrors kind="glucose" />
       <FieldError message={errors.glucoseType && t('entry.glucoseTypeRequired')} />
@@ -58,6 +51,5 @@ const styles = StyleSheet.create({
   value: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   tile: { flex: 1 },
-  unitColumn: { maxWidth: UNIT_COLUMN_MAX_WIDTH },
   types: { paddingTop: SPACING.xs },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StatusBadge } from '@/components/readings/StatusBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -21,17 +21,16 @@ function LipidCell({ field }: { field: LipidField }): ReactNode {
   const { t } = useTranslation();
   const format = useNumberFormat();
   const mgdl = readStoredValue(field, useFormValue(field), format);
+  const isValid = mgdl !== null && isInRange(mgdl, VALUE_RANGES.lipidMgdl);
   return (
     <>
-      <NumberTile field={field} />
-      <View aria-live="polite" style={styles.summary}>
-        {mgdl !== null && isInRange(mgdl, VALUE_RANGES.lipidMgdl) && (
-          <StatusBadge kind="lipid" status={classifyLipidValue(mgdl, field)} />
-        )}
-        <AppText variant="caption" isSecondary>
-          {describeLipidReference(field, format.lipidUnit, t)}
-        </AppText>
-      </View>
+      <NumberTile
+        field={field}
+        badge={isValid && <StatusBadge kind="lipid" status={classifyLipidValue(mgdl, field)} />}
+      />
+      <AppText variant="caption" isSecondary isCentered style={styles.reference}>
+        {describeLipidReference(field, format.lipidUnit, t)}
+      </AppText>
     </>
   );
 }
@@ -56,15 +55,4 @@ export function LipidFields(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.xs,
-    minHeight: 24,
-    marginTop: 6,
-  },
-});
+const styles = StyleSheet.create({ reference: { paddingVertical: SPACING.xs } });

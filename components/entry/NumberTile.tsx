@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { Palette } from '@/constants/palette';
@@ -17,6 +17,8 @@ interface NumberTileProps extends Pick<TextInputProps, 'inputMode' | 'onChangeTe
   field: NumberField;
   /** Opens the keypad on this field if it is empty when it appears. */
   isFirst?: boolean;
+  /** Shown beside the unit. */
+  badge?: ReactNode;
   ref?: Ref<Focusable>;
 }
 
@@ -36,7 +38,13 @@ function getBorderColor({ isInvalid, isFromPhoto, isFocused }: TileState, palett
 }
 
 /** A large number field between its label and its unit. It is tinted while its value is from a photo. */
-export function NumberTile({ field, isFirst = false, ref, ...inputProps }: NumberTileProps): ReactNode {
+export function NumberTile({
+  field,
+  isFirst = false,
+  badge,
+  ref,
+  ...inputProps
+}: NumberTileProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const { control } = useReadingForm();
@@ -81,9 +89,12 @@ export function NumberTile({ field, isFirst = false, ref, ...inputProps }: Numbe
         style={[styles.input, { color: palette.text }]}
         {...inputProps}
       />
-      <AppText variant="caption" isSecondary isCentered>
-        {unit}
-      </AppText>
+      <View style={styles.footer}>
+        <AppText variant="caption" isSecondary>
+          {unit}
+        </AppText>
+        {badge}
+      </View>
     </Pressable>
   );
 }
@@ -93,9 +104,19 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: 6,
     borderWidth: 2,
     borderRadius: RADII.md,
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    minHeight: 24,
   },
   // No lineHeight: iOS shifts the text of a single-line input that has one.
   input: {

@@ -7,8 +7,8 @@ import { PhotoCapture } from '@/components/photo/PhotoCapture';
 import { PhotoFailureNotice } from '@/components/photo/PhotoFailureNotice';
 import { applyPhotoValues, clearPhotoValues } from '@/domain/photoValues';
 import { readingFormSchema } from '@/domain/readingForm';
-import type { ReadingFormStart } from '@/hooks/useReadingFormStart';
 import type { PhotoFailure, PhotoOutcome } from '@/services/recognizePhoto';
+import type { ReadingFormStart } from '@/storage/readingEntry';
 
 import { ReadingForm } from './ReadingForm';
 

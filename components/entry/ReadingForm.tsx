@@ -19,8 +19,8 @@ import {
   useReadingForm,
   useUpdateForm,
 } from '@/hooks/useReadingForm';
-import type { ReadingFormStart } from '@/hooks/useReadingFormStart';
 import { useSaveReading } from '@/hooks/useSaveReading';
+import type { ReadingFormStart } from '@/storage/readingEntry';
 
 import { DeleteReadingButton } from './DeleteReadingButton';
 import { DetailsCard } from './DetailsCard';

@@ -21,7 +21,15 @@ export function ProcessingStep({ photoUri, onCancel, onClose }: ProcessingStepPr
   return (
     <CaptureLayout
       onClose={onClose}
-      backdrop={<Image aria-hidden source={{ uri: photoUri }} resizeMethod="resize" style={styles.photo} />}
+      backdrop={
+        <Image
+          aria-hidden
+          source={{ uri: photoUri }}
+          resizeMethod="resize"
+          blurRadius={8}
+          style={styles.photo}
+        />
+      }
     >
       <View aria-live="polite" style={styles.progress}>
         <ActivityIndicator size="large" aria-label={t('common.loading')} style={styles.spinner} />

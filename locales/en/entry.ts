@@ -34,6 +34,7 @@ export const entry = {
     below: 'Below {{limit}}',
     atLeast: '{{limit}} or above',
     normalRange: 'Normal is {{min}}–{{max}}',
+    normalAtLeast: 'Normal is {{limit}} or above',
     normalBelow: 'Normal is below {{limit}}',
   },
 };

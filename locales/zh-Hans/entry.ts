@@ -36,6 +36,7 @@ export const entry: typeof en.entry = {
     below: '低于 {{limit}}',
     atLeast: '{{limit}} 及以上',
     normalRange: '正常范围 {{min}}–{{max}}',
+    normalAtLeast: '正常值不低于 {{limit}}',
     normalBelow: '正常值低于 {{limit}}',
   },
 };

@@ -36,6 +36,7 @@ export const entry: typeof en.entry = {
     below: '低於 {{limit}}',
     atLeast: '{{limit}} 以上',
     normalRange: '正常範圍 {{min}}–{{max}}',
+    normalAtLeast: '正常值不低於 {{limit}}',
     normalBelow: '正常值低於 {{limit}}',
   },
 };
