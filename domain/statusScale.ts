@@ -22,7 +22,7 @@ export interface StatusScale {
 /** The open first and last segments cover this fraction of their only limit. */
 const OPEN_SEGMENT_RATIO = 0.35;
 /** Keeps the marker visibly inside its segment at a limit. */
-const SEGMENT_MARGIN = 0.08;
+const SEGMENT_MARGIN = 0.14;
 
 /** Returns how far `value` lies through the segment at `segmentIndex`; outside 0 to 1 if it is in another. */
 function getSegmentFraction(value: number, limits: number[], segmentIndex: number): number {

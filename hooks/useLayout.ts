@@ -5,6 +5,8 @@ import { NAVIGATION_RAIL_MIN_WIDTH, TWO_COLUMN_MIN_WIDTH } from '@/constants/tok
 /** Below this window width, divided by the text scale, rows no longer fit side by side. */
 const COMPACT_MAX_WIDTH = 300;
 const SHORT_MAX_HEIGHT = 480;
+/** A phone in landscape has no height to spare for a bottom bar. */
+const SHORT_RAIL_MIN_WIDTH = 740;
 
 export interface Layout {
   hasNavigationRail: boolean;
@@ -18,10 +20,11 @@ export interface Layout {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const scaledWidth = width / Math.max(fontScale, 1);
+  const isShort = height < SHORT_MAX_HEIGHT;
   return {
-    hasNavigationRail: width >= NAVIGATION_RAIL_MIN_WIDTH,
+    hasNavigationRail: width >= NAVIGATION_RAIL_MIN_WIDTH || (isShort && width >= SHORT_RAIL_MIN_WIDTH),
     hasTwoColumns: scaledWidth >= TWO_COLUMN_MIN_WIDTH,
     isCompact: scaledWidth < COMPACT_MAX_WIDTH,
-    isShort: height < SHORT_MAX_HEIGHT,
+    isShort,
   };
 }

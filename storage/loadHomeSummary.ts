@@ -5,6 +5,7 @@ import type { Repositories } from './storage';
 
 const CHECK_IN_DAY_COUNT = 7;
 const SPARKLINE_POINT_COUNT = 8;
+const RECENT_READING_COUNT = 9;
 
 export interface CheckIn {
   streakDayCount: number;
@@ -15,6 +16,8 @@ export interface CheckIn {
 
 export interface HomeSummary {
   checkIn: CheckIn;
+  /** Of every metric, newest first. */
+  recentReadings: Reading[];
   /** Newest first. */
   recentPressures: ReadingOf<'bp'>[];
   latestGlucose: ReadingOf<'glucose'> | undefined;
@@ -24,11 +27,7 @@ export interface HomeSummary {
   noticeCandidates: Reading[];
 }
 
-export async function loadCheckIn(
-  { activity }: Repositories,
-  memberId: string,
-  today: DayNumber,
-): Promise<CheckIn> {
+async function loadCheckIn({ activity }: Repositories, memberId: string, today: DayNumber): Promise<CheckIn> {
   const range = getTrailingRange(today, CHECK_IN_DAY_COUNT);
   const counts = await activity.countByDay(memberId, null, range);
   const days = Array.from({ length: CHECK_IN_DAY_COUNT }, (_, index) => range.firstDay + index);
@@ -44,16 +43,26 @@ export async function loadHomeSummary(
   memberId: string,
   today: DayNumber,
 ): Promise<HomeSummary> {
-  const [checkIn, recentPressures, [latestGlucose], [latestLipids], [latestBody]] = await Promise.all([
-    loadCheckIn(storage, memberId, today),
-    storage.readings.listLatest(memberId, 'bp', SPARKLINE_POINT_COUNT),
-    storage.readings.listLatest(memberId, 'glucose', 1),
-    storage.readings.listLatest(memberId, 'lipid', 1),
-    storage.readings.listLatest(memberId, 'body', 1),
-  ]);
+  const [checkIn, recentReadings, recentPressures, [latestGlucose], [latestLipids], [latestBody]] =
+    await Promise.all([
+      loadCheckIn(storage, memberId, today),
+      storage.readings.listPage({ memberId, kind: null }, null, RECENT_READING_COUNT),
+      storage.readings.listLatest(memberId, 'bp', SPARKLINE_POINT_COUNT),
+      storage.readings.listLatest(memberId, 'glucose', 1),
+      storage.readings.listLatest(memberId, 'lipid', 1),
+      storage.readings.listLatest(memberId, 'body', 1),
+    ]);
   const noticeCandidates: Reading[] = [];
   for (const reading of [latestGlucose, recentPressures[0]]) {
     if (reading && !(await storage.notices.isDismissed(reading))) noticeCandidates.push(reading);
   }
-  return { checkIn, recentPressures, latestGlucose, latestLipids, latestBody, noticeCandidates };
+  return {
+    checkIn,
+    recentReadings,
+    recentPressures,
+    latestGlucose,
+    latestLipids,
+    latestBody,
+    noticeCandidates,
+  };
 }

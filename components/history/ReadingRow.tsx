@@ -19,7 +19,13 @@ import { useLayout } from '@/hooks/useLayout';
 import { useUnits } from '@/hooks/useSettings';
 import { describeReading } from '@/locales/readingText';
 
-export function ReadingRow({ reading }: { reading: Reading }): ReactNode {
+interface ReadingRowProps {
+  reading: Reading;
+  /** For a row that has no day heading above it. */
+  showsDay?: boolean;
+}
+
+export function ReadingRow({ reading, showsDay = false }: ReadingRowProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const { isCompact } = useLayout();
@@ -27,7 +33,7 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactNode {
   const { selectedMember } = useFamily();
   const { value, unit, details } = describeReading(reading, useUnits(), t);
   const facts = [
-    dates.formatTime(reading),
+    showsDay ? dates.formatRelativeTime(reading) : dates.formatTime(reading),
     ...details,
     ...(reading.source === 'photo' ? [t('readings.fromPhoto')] : []),
   ];

@@ -1,14 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { SelectedMemberChip } from '@/components/members/MemberChip';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { CardEntry } from '@/components/ui/CardEntry';
 import { Columns } from '@/components/ui/Columns';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { SPACING } from '@/constants/tokens';
 import { useFamily } from '@/context/FamilyContext';
 import { useToday } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
@@ -16,39 +14,51 @@ import { useScreenQuery } from '@/hooks/useStorageQuery';
 import { type HomeSummary, loadHomeSummary } from '@/storage/loadHomeSummary';
 
 import { FamilyCard } from './FamilyCard';
-import { HalfWidthCard } from './HalfWidthCard';
+import { GlucoseAndBmiCards } from './GlucoseAndBmiCards';
 import { HomeNotices } from './HomeNotices';
 import { LipidCard } from './LipidCard';
 import { PressureCard } from './PressureCard';
+import { RecentReadings } from './RecentReadings';
 
 function HomeCards({ summary }: { summary: HomeSummary }): ReactNode {
-  const { isCompact } = useLayout();
+  const { hasTwoColumns, isShort } = useLayout();
+  const mainCards = (
+    <>
+      <CardEntry index={0}>
+        <FamilyCard checkIn={summary.checkIn} />
+      </CardEntry>
+      <CardEntry index={1}>
+        <PressureCard recentReadings={summary.recentPressures} />
+      </CardEntry>
+    </>
+  );
+  const otherCards = (
+    <>
+      <CardEntry index={2}>
+        <GlucoseAndBmiCards glucose={summary.latestGlucose} body={summary.latestBody} />
+      </CardEntry>
+      <CardEntry index={3}>
+        <LipidCard reading={summary.latestLipids} />
+      </CardEntry>
+    </>
+  );
+  const isTablet = hasTwoColumns && !isShort;
   return (
     <>
       <HomeNotices readings={summary.noticeCandidates} />
-      <Columns
-        first={
-          <>
-            <CardEntry index={0}>
-              <FamilyCard checkIn={summary.checkIn} />
-            </CardEntry>
-            <CardEntry index={1}>
-              <PressureCard recentReadings={summary.recentPressures} />
-            </CardEntry>
-          </>
-        }
-        second={
-          <>
-            <CardEntry index={2} style={[styles.pair, !isCompact && styles.sideBySide]}>
-              <HalfWidthCard kind="glucose" reading={summary.latestGlucose} />
-              <HalfWidthCard kind="body" reading={summary.latestBody} />
-            </CardEntry>
-            <CardEntry index={3}>
-              <LipidCard reading={summary.latestLipids} />
-            </CardEntry>
-          </>
-        }
-      />
+      {isTablet && summary.recentReadings.length > 0 ? (
+        <Columns
+          first={
+            <>
+              {mainCards}
+              {otherCards}
+            </>
+          }
+          second={<RecentReadings readings={summary.recentReadings} />}
+        />
+      ) : (
+        <Columns first={mainCards} second={otherCards} />
+      )}
     </>
   );
 }
@@ -70,8 +80,3 @@ export function HomeScreen(): ReactNode {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { gap: SPACING.card },
-  sideBySide: { flexDirection: 'row' },
-});

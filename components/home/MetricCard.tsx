@@ -70,7 +70,7 @@ export function MetricCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: SPACING.card },
-  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.card },
   headerContent: {
     flex: 1,
     flexDirection: 'row',
@@ -78,8 +78,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
-    paddingRight: 2,
   },
-  title: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  title: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   body: { flexGrow: 1, gap: 2, minHeight: MIN_TOUCH_SIZE },
 });

@@ -64,7 +64,7 @@ export function MemberSheet({
             style={cell}
           >
             <MemberAvatar member={member} size={AVATAR_SIZE} hasRing={member.id === selectedMemberId} />
-            <AppText variant="bodyStrong" isCentered numberOfLines={3} maxFontSizeMultiplier={1.4}>
+            <AppText variant="bodyStrong" isCentered maxFontSizeMultiplier={1.4}>
               {member.name}
             </AppText>
             <AppText variant="caption" isSecondary isCentered maxFontSizeMultiplier={1.5}>

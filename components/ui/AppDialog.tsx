@@ -37,10 +37,14 @@ export function AppDialog({
       <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { marginBottom: keyboardHeight }]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.15}>
               {title}
             </AppText>
-            {message !== undefined && <AppText isSecondary>{message}</AppText>}
+            {message !== undefined && (
+              <AppText isSecondary maxFontSizeMultiplier={1.5}>
+                {message}
+              </AppText>
+            )}
             {children}
           </ScrollView>
           <View style={styles.actions}>

@@ -13,5 +13,5 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.4 },
+  label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.2 },
 });

@@ -25,6 +25,7 @@ const VARIANTS = {
   },
   'zh-hant': { viewport: PHONE, options: { demo: 'chinese', settings: { language: 'zhHant' } } },
   'large-text': { viewport: { width: 320, height: 640 }, options: { demo: 'crowded', fontScale: 2 } },
+  narrow: { viewport: { width: 320, height: 640 }, options: {} },
   landscape: { viewport: { width: 800, height: 390 }, options: {} },
   tablet: { viewport: { width: 1180, height: 820 }, options: {} },
 } satisfies Record<string, Variant>;
@@ -38,7 +39,7 @@ export interface Tour {
 }
 
 interface TourOptions extends StartOptions {
-  /** Runs the tour in dark, both Chinese scripts, large text, landscape and tablet as well. */
+  /** Runs the tour in dark, both Chinese scripts, large text, a narrow phone, landscape and tablet as well. */
   isMain?: boolean;
 }
 

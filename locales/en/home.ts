@@ -4,6 +4,7 @@ export const home = {
   recordsToday_other: '{{count}} records today',
   checkInSummary: 'Recorded on {{dayCount}} of the last 7 days',
   noAdultRange: 'Adult ranges do not apply under {{age}}',
+  recentReadings: 'Recent readings',
   openProfile: 'Opens the profile',
   openTrends: 'Opens Trends',
   add: {

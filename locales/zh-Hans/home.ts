@@ -6,6 +6,7 @@ export const home: typeof en.home = {
   recordsToday_other: '今日 {{count}} 条记录',
   checkInSummary: '最近 7 天中有 {{dayCount}} 天有记录',
   noAdultRange: '成人范围不适用于未满 {{age}} 岁',
+  recentReadings: '最近记录',
   openProfile: '打开个人资料',
   openTrends: '打开趋势',
   add: {

@@ -6,6 +6,7 @@ export const home: typeof en.home = {
   recordsToday_other: '今日 {{count}} 筆紀錄',
   checkInSummary: '最近 7 天中有 {{dayCount}} 天有紀錄',
   noAdultRange: '成人範圍不適用於未滿 {{age}} 歲',
+  recentReadings: '最近紀錄',
   openProfile: '開啟個人資料',
   openTrends: '開啟趨勢',
   add: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { StatusBadge } from '@/components/readings/StatusBadge';
 import { ValueWithUnit } from '@/components/readings/ValueWithUnit';
@@ -12,16 +12,16 @@ import type { ReadingOf } from '@/domain/reading';
 import { getLocalDay } from '@/domain/time';
 import { useToday } from '@/hooks/useClock';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useLayout } from '@/hooks/useLayout';
 import { useUnits } from '@/hooks/useSettings';
 import { describeReading } from '@/locales/readingText';
 
 import { ChildRangeNote } from './ChildRangeNote';
 import { MetricCard } from './MetricCard';
 
-type HalfWidthKind = 'glucose' | 'body';
+/** The label and the add button fit in this width. Below two of them, the cards stack. */
+const MIN_CARD_WIDTH = 156;
 
-function LatestValue({ reading }: { reading: ReadingOf<HalfWidthKind> }): ReactNode {
+function LatestValue({ reading }: { reading: ReadingOf<'glucose' | 'body'> }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const today = useToday();
@@ -48,22 +48,28 @@ function LatestValue({ reading }: { reading: ReadingOf<HalfWidthKind> }): ReactN
   );
 }
 
-interface HalfWidthCardProps {
-  kind: HalfWidthKind;
-  reading: ReadingOf<HalfWidthKind> | undefined;
+interface GlucoseAndBmiCardsProps {
+  glucose: ReadingOf<'glucose'> | undefined;
+  body: ReadingOf<'body'> | undefined;
 }
 
-/** The glucose card or the BMI card. */
-export function HalfWidthCard({ kind, reading }: HalfWidthCardProps): ReactNode {
-  const { isCompact } = useLayout();
+export function GlucoseAndBmiCards({ glucose, body }: GlucoseAndBmiCardsProps): ReactNode {
+  const minWidth = MIN_CARD_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+  const cardStyle = [styles.card, { flexBasis: minWidth }];
   return (
-    <MetricCard kind={kind} style={!isCompact && styles.card}>
-      {reading && <LatestValue reading={reading} />}
-    </MetricCard>
+    <View style={styles.pair}>
+      <MetricCard kind="glucose" style={cardStyle}>
+        {glucose && <LatestValue reading={glucose} />}
+      </MetricCard>
+      <MetricCard kind="body" style={cardStyle}>
+        {body && <LatestValue reading={body} />}
+      </MetricCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.card },
+  card: { flexGrow: 1, flexShrink: 1 },
   status: { flexDirection: 'row', marginTop: 'auto', paddingTop: SPACING.xs },
 });
