@@ -30,7 +30,7 @@ describe('export', () => {
 
   it('shares the chosen member', async () => {
     const { services } = await renderApp({ url: '/export-csv', members: FAMILY, readings });
-    await press('Dad, 1 record', 'radio');
+    await press(/Dad.*1 record/, 'radio');
     await press('Share the file');
     expect(services.files.shareFile.mock.calls[0][0].name).toBe('Kinpulse-Dad-2027-01-11.csv');
   });
@@ -57,7 +57,7 @@ describe('import', () => {
 
   it('shows the imported readings in the History of the chosen member', async () => {
     const { getPathname, runtime } = await openFile(PRESSURE_FILE);
-    await press('Ana, Change');
+    await press(/Ana.*Change/);
     await press(/Dad/, 'radio');
     await press('Import 1 reading');
     await press('Open History');
@@ -94,6 +94,15 @@ describe('import', () => {
     await press('Import 1 reading');
     expect(await storage.readings.listAll('ana')).toMatchObject([{ bmi: 22.5 }]);
     expect(await storage.members.list()).toMatchObject([{ heightCm: 170 }, { heightCm: null }]);
+  });
+
+  it('lets the user correct the height', async () => {
+    await openFile('Date,Weight (kg)\n2026-03-25,65');
+    for (const height of ['107', '170']) {
+      await enterText('Height (cm)', height);
+      await press('Use this height');
+    }
+    expect(screen.getByText('22.5 BMI')).toBeOnTheScreen();
   });
 
   it('refuses a height outside its range', async () => {

@@ -59,7 +59,7 @@ export function ColumnSection({
               label={shortenText(describeColumn(column, t), MAX_TEXT_LENGTH)}
               subtitle={findSample(table, column)}
               choices={choices}
-              value={column.field}
+              value={preview.format.repeatedColumns.includes(column) ? null : column.field}
               onChange={(field) => onChange(changeColumnField(options, column, field))}
             />
           )}

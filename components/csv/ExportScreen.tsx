@@ -39,13 +39,13 @@ function ExportForm({ family }: { family: MemberTotals[] }): ReactNode {
   const memberChoices = family.map(({ member, totals }) => ({
     value: member.id,
     label: member.name,
-    detail: t('readings.recordCount', { count: countReadings(totals) }),
+    description: t('readings.recordCount', { count: countReadings(totals) }),
     leading: <MemberAvatar member={member} size={36} />,
   }));
   const everyoneChoice = {
     value: EVERYONE,
     label: t('csv.export.everyone'),
-    detail: t('readings.recordCount', { count: countReadings(allTotals) }),
+    description: t('readings.recordCount', { count: countReadings(allTotals) }),
     leading: <IconTile icon="people" color={palette.accent} />,
   };
 

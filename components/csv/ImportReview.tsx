@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { FormExitGuard } from '@/components/navigation/FormExitGuard';
 import { SubScreen } from '@/components/navigation/SubScreen';
@@ -14,10 +13,11 @@ import { useFamily } from '@/context/FamilyContext';
 import type { Reading } from '@/domain/reading';
 import type { CsvFile } from '@/hooks/useCsvFile';
 import { type CsvImport, useCsvImport } from '@/hooks/useCsvImport';
+import type { ImportPreview } from '@/reports/csv/importPreview';
 
 import { ColumnSection } from './ColumnSection';
 import { FormatQuestions } from './FormatQuestions';
-import { HeightQuestion } from './HeightQuestion';
+import { HeightQuestions } from './HeightQuestions';
 import { ImportSummary } from './ImportSummary';
 import { MemberSection } from './MemberSection';
 import { PreviewLists } from './PreviewLists';
@@ -56,7 +56,7 @@ function ImportFooter({
   if (saving.isPending) return <ProgressStatus label={t('csv.import.saving')} fraction={progress} />;
   if (isFetching) return <ProgressStatus label={t('csv.import.checking')} fraction={progress} />;
   if (!preview) return null;
-  const count = preview.membersWithoutHeight.size > 0 ? 0 : preview.readings.length;
+  const count = preview.memberIdsWithoutHeight.size > 0 ? 0 : preview.readings.length;
   return (
     <>
       <FieldError message={saving.isError ? t('csv.import.failed') : undefined} />
@@ -74,45 +74,37 @@ export function ImportReview({ file, onPickFile }: { file: CsvFile; onPickFile: 
   const { t } = useTranslation();
   const csvImport = useCsvImport(file);
   const { options, changeOptions, previewQuery, saving } = csvImport;
-  const preview = previewQuery.data;
   if (saving.isSuccess) return <ImportResult readings={saving.variables.readings} />;
 
-  const sectionProps = preview && { preview, options, onChange: changeOptions };
-  const [memberWithoutHeight] = preview?.membersWithoutHeight ?? [];
+  function renderPreview(preview: ImportPreview): ReactNode {
+    const summary = <ImportSummary fileName={file.name} preview={preview} />;
+    if (saving.isPending) return summary;
+    const sectionProps = { preview, options, onChange: changeOptions };
+    return (
+      <Columns
+        first={
+          <>
+            {summary}
+            <FormatQuestions {...sectionProps} />
+            <HeightQuestions {...sectionProps} />
+            <MemberSection {...sectionProps} />
+            <ColumnSection table={file.table} {...sectionProps} />
+          </>
+        }
+        second={
+          <>
+            <PreviewLists preview={preview} />
+            <AppButton variant="outlined" label={t('csv.import.chooseAnother')} onPress={onPickFile} />
+          </>
+        }
+      />
+    );
+  }
+
   return (
     <SubScreen isWide title={t('csv.import.title')} footer={<ImportFooter csvImport={csvImport} />}>
       <FormExitGuard hasChanges={csvImport.hasChangedOptions && !saving.isPending} isFinished={false} />
-      {sectionProps === undefined ? (
-        <QueryFallback query={previewQuery} />
-      ) : (
-        <View style={saving.isPending && styles.locked}>
-          <Columns
-            first={
-              <>
-                <ImportSummary fileName={file.name} preview={sectionProps.preview} />
-                <FormatQuestions {...sectionProps} />
-                {memberWithoutHeight && (
-                  <HeightQuestion
-                    key={memberWithoutHeight.id}
-                    member={memberWithoutHeight}
-                    {...sectionProps}
-                  />
-                )}
-                <MemberSection {...sectionProps} />
-                <ColumnSection table={file.table} {...sectionProps} />
-              </>
-            }
-            second={
-              <>
-                <PreviewLists preview={sectionProps.preview} />
-                <AppButton variant="outlined" label={t('csv.import.chooseAnother')} onPress={onPickFile} />
-              </>
-            }
-          />
-        </View>
-      )}
+      {previewQuery.data ? renderPreview(previewQuery.data) : <QueryFallback query={previewQuery} />}
     </SubScreen>
   );
 }
-
-const styles = StyleSheet.create({ locked: { opacity: 0.5, pointerEvents: 'none' } });

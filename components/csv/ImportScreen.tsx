@@ -20,7 +20,7 @@ const STEPS = [
   { key: 'check', icon: 'checkmark-done', hue: 'green' },
 ] as const;
 
-function Introduction(): ReactNode {
+function Introduction({ onPickFile }: { onPickFile: () => void }): ReactNode {
   const { t } = useTranslation();
   const points = STEPS.map(({ key, icon, hue }) => ({
     icon,
@@ -34,7 +34,9 @@ function Introduction(): ReactNode {
         icon="download-outline"
         title={t('csv.import.introTitle')}
         message={t('csv.import.introMessage')}
-      />
+      >
+        <AppButton label={t('csv.import.choose')} onPress={onPickFile} />
+      </EmptyState>
       <FlatCard>
         <PointList points={points} />
       </FlatCard>
@@ -50,8 +52,8 @@ export function ImportScreen(): ReactNode {
   switch (state.status) {
     case 'none':
       return (
-        <SubScreen title={title} footer={<AppButton label={t('csv.import.choose')} onPress={pickFile} />}>
-          <Introduction />
+        <SubScreen title={title}>
+          <Introduction onPickFile={pickFile} />
         </SubScreen>
       );
     case 'reading':

@@ -28,7 +28,7 @@ function summarizeReadings(readings: Reading[]): DayRange & { counts: Record<Rea
 }
 
 function getEmptyReason(preview: ImportPreview): 'needsAnswer' | 'noneUsable' | 'allStored' {
-  if (!preview.format.isResolved || preview.membersWithoutHeight.size > 0) return 'needsAnswer';
+  if (!preview.format.isResolved || preview.memberIdsWithoutHeight.size > 0) return 'needsAnswer';
   return preview.duplicateRows.length > 0 ? 'allStored' : 'noneUsable';
 }
 

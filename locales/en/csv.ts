@@ -88,7 +88,7 @@ export const csv = {
   preview: {
     ready_one: 'new reading',
     ready_other: 'new readings',
-    needsAnswer: 'A little help is needed before this file can be read.',
+    needsAnswer: 'Please answer below, so that this file is read correctly.',
     allStored: 'Nothing new. The readings in this file are already in your log.',
     noneUsable: 'No row could be imported. The reasons are listed under Skipped.',
     dayRange: '{{firstDay}} to {{lastDay}}',
@@ -113,7 +113,7 @@ export const csv = {
       yearFirst: 'Year first',
     },
     unit: 'Which unit is “{{column}}” in?',
-    unitExample: 'The file does not say. One of its values is {{example}}.',
+    unitExample: 'The file does not say. Example: {{example}}',
     height: 'How tall is {{name}}?',
     heightReason: 'Weights need a height for their BMI. It will be saved to the profile.',
     useHeight: 'Use this height',
@@ -145,7 +145,7 @@ export const csv = {
     notAnInteger: '{{field}} is not a whole number',
     outOfRange: '{{field}} is outside {{min}}–{{max}} {{unit}}',
     systolicNotAboveDiastolic: 'Systolic is not higher than diastolic',
-    duplicate: 'Same time and values as a saved reading',
+    duplicate: 'Same time and values',
   },
   failures: {
     tooLarge: {

@@ -114,7 +114,7 @@ export const csv: typeof en.csv = {
       yearFirst: '年在前',
     },
     unit: '“{{column}}”用的是什么单位？',
-    unitExample: '文件中没有注明。其中一个数值是 {{example}}。',
+    unitExample: '文件中没有注明。例如：{{example}}',
     height: '{{name}}的身高是多少？',
     heightReason: '计算 BMI 需要身高，它会保存到成员资料中。',
     useHeight: '使用此身高',

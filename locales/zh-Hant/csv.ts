@@ -114,7 +114,7 @@ export const csv: typeof en.csv = {
       yearFirst: '年在前',
     },
     unit: '「{{column}}」用的是什麼單位？',
-    unitExample: '檔案中沒有註明。其中一個數值是 {{example}}。',
+    unitExample: '檔案中沒有註明。例如：{{example}}',
     height: '{{name}}的身高是多少？',
     heightReason: '計算 BMI 需要身高，它會儲存到成員資料中。',
     useHeight: '使用此身高',

@@ -34,6 +34,8 @@ const UNIT_SUFFIXES = (Object.keys(UNIT_ALIASES) as CsvUnit[]).flatMap((unit) =>
   UNIT_ALIASES[unit].map((suffix) => ({ unit, suffix })),
 );
 const GLUCOSE_NAME_PATTERN = /(blood)?(glucose|sugar)|血糖值?/;
+/** Glucose types in a cell, but too general to mean glucose as a header. */
+const GENERAL_KEYS = ['before', 'after'];
 
 function listUnits(field: CsvField | null): CsvUnit[] {
   return isNumericField(field) ? FIELD_UNITS[field] : [];
@@ -43,7 +45,7 @@ function listUnits(field: CsvField | null): CsvUnit[] {
 function findField(key: string): CsvField | null {
   const typeKey = key.replace(GLUCOSE_NAME_PATTERN, '');
   const isGlucoseType = GLUCOSE_TYPE_KEYWORDS.some(([, pattern]) => pattern.exec(typeKey)?.[0] === typeKey);
-  return FIELD_BY_ALIAS.get(key) ?? (isGlucoseType ? 'glucose' : null);
+  return FIELD_BY_ALIAS.get(key) ?? (isGlucoseType && !GENERAL_KEYS.includes(key) ? 'glucose' : null);
 }
 
 function matchField(title: string): CsvField | null {

@@ -34,7 +34,7 @@ export interface ImportPreview {
   /** The names in the file that no member has, including those that the user has assigned. */
   unknownNames: Set<string>;
   /** The members who have a weight in the file but no height. */
-  membersWithoutHeight: Set<Member>;
+  memberIdsWithoutHeight: Set<string>;
   /** Whether any row goes to `options.memberId` for lack of a name. */
   hasUnnamedRows: boolean;
   hasRowsWithoutTime: boolean;
@@ -83,7 +83,7 @@ function createRowReader(
     preview.hasRowsWithoutTime ||= !hasClockTime;
     return results.flatMap((result, resultIndex) => {
       if ('reason' in result) {
-        if (result.reason === 'missingHeight') preview.membersWithoutHeight.add(member);
+        if (result.reason === 'missingHeight') preview.memberIdsWithoutHeight.add(member.id);
         return skipRow(result);
       }
       const id = `${importId}-${rowNumber}-${resultIndex}`;
@@ -114,7 +114,7 @@ export async function buildImportPreview(request: PreviewRequest): Promise<Impor
     duplicateRows: [],
     namedMemberIds: new Set(),
     unknownNames: new Set(),
-    membersWithoutHeight: new Set(),
+    memberIdsWithoutHeight: new Set(),
     hasUnnamedRows: false,
     hasRowsWithoutTime: false,
   };

@@ -14,10 +14,10 @@ const TWO_HOURS = `((2|two|二|两|兩)${HOURS})`;
 export const GLUCOSE_TYPE_KEYWORDS: KeywordTable<GlucoseType> = [
   ['hba1c', /a1c|糖化/],
   ['postMeal1h', new RegExp(`${ONE_HOUR}${AFTER_MEAL}|${AFTER_MEAL}${ONE_HOUR}`)],
-  ['postMeal2h', new RegExp(`${TWO_HOURS}?${AFTER_MEAL}${TWO_HOURS}?`)],
+  ['postMeal2h', new RegExp(`${TWO_HOURS}?${AFTER_MEAL}${TWO_HOURS}?|^(after|pc)$`)],
   ['random', /random|no[nt]fasting|随机|隨機|非空腹/],
   ['fasting', /fasting|fbg|fbs|空腹/],
-  ['preMeal', new RegExp(`(before|pre)${MEAL}|[早午晚]?[餐饭飯]前`)],
+  ['preMeal', new RegExp(`(before|pre)${MEAL}|[早午晚]?[餐饭飯]前|^(before|ac)$`)],
   ['bedtime', /bedtime|before(bed|sleep)|睡前/],
   ['night', /night|夜[间間]|凌晨/],
 ];

@@ -25,7 +25,7 @@ describe('members', () => {
 
   it('lists a member who has a weight but no height', async () => {
     const preview = await previewText('Date,Weight (kg)\n2026-03-25,65', { members: FAMILY });
-    expect([...preview.membersWithoutHeight]).toEqual([FAMILY[0]]);
+    expect([...preview.memberIdsWithoutHeight]).toEqual(['ana']);
   });
 });
 

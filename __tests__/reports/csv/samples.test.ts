@@ -37,3 +37,13 @@ it('reports the row of a sample that has only a pulse', async () => {
   const { skippedRows } = await previewText(readImportFixture('withings.csv'));
   expect(skippedRows).toMatchObject([{ rowNumber: 3, reason: 'noReading' }]);
 });
+
+it.each(['en', 'zh-Hans', 'zh-Hant'])('reads an export of version 1.0 in %s', async (language) => {
+  expect((await previewText(readImportFixture(`kinpulse-1.0-${language}.csv`))).readings).toMatchObject([
+    { systolic: 128, diastolic: 81, pulse: 70, arm: 'left', posture: 'sitting', note: '=头晕\n"dizzy"' },
+    { glucoseMgdl: 100, glucoseType: 'postMeal1h', exercised: true, medicated: true },
+    { glucoseMgdl: 6.45, glucoseType: 'hba1c' },
+    { tcMgdl: 193.35000000000002, hdlMgdl: 55, ldlMgdl: 77.34, tgMgdl: 88.57 },
+    { weightKg: 65.5, heightCm: 171, takenAt: Date.parse('2026-03-02T04:15:13.456Z'), utcOffsetMinutes: 480 },
+  ]);
+});

@@ -29,6 +29,8 @@ it.each([
   ['1 hour after lunch', 'postMeal1h'],
   ['早餐后', 'postMeal2h'],
   ['Before breakfast', 'preMeal'],
+  ['Before', 'preMeal'],
+  ['PC', 'postMeal2h'],
   ['Non-fasting', 'random'],
   ['Lunch', 'random'],
   ['', 'random'],
@@ -68,9 +70,12 @@ describe('units', () => {
     ]);
   });
 
-  it.each(['Glucose (g/L)', 'Weight (stone)', 'HbA1c (mmol/mol)'])('does not read %s', async (header) => {
-    expect((await previewText(buildFile(header, '12'))).format.missingColumn).toBe('value');
-  });
+  it.each(['Glucose (g/L)', 'Weight (stone)', 'HbA1c (mmol/mol)', 'Before'])(
+    'does not read %s',
+    async (header) => {
+      expect((await previewText(buildFile(header, '12'))).format.missingColumn).toBe('value');
+    },
+  );
 });
 
 describe('skipped rows', () => {

@@ -6,6 +6,7 @@ import * as z from 'zod';
 
 import { AppButton } from '@/components/ui/AppButton';
 import { AppTextInput } from '@/components/ui/AppTextInput';
+import { useFamily } from '@/context/FamilyContext';
 import { type Member, memberSchema } from '@/domain/member';
 import { parseTypedNumber } from '@/domain/numbers';
 import { VALUE_RANGES } from '@/domain/ranges';
@@ -18,17 +19,15 @@ const heightFormSchema = z.object({
   heightCm: z.string().transform(parseTypedNumber).pipe(memberSchema.shape.heightCm.unwrap()),
 });
 
-export function HeightQuestion({
-  member,
-  options,
-  onChange,
-}: ReviewSectionProps & { member: Member }): ReactNode {
+function HeightQuestion({ member, options, onChange }: ReviewSectionProps & { member: Member }): ReactNode {
   const { t } = useTranslation();
+  const answer = options.heightByMemberId.get(member.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(heightFormSchema),
-    defaultValues: { heightCm: '' },
+    defaultValues: { heightCm: String(answer ?? '') },
   });
   const { field, fieldState } = useController({ control, name: 'heightCm' });
+  const isAnswered = parseTypedNumber(field.value) === answer;
   const submitHeight = handleSubmit(({ heightCm }) =>
     onChange({ heightByMemberId: new Map(options.heightByMemberId).set(member.id, heightCm) }),
   );
@@ -36,7 +35,7 @@ export function HeightQuestion({
     <QuestionCard
       question={t('csv.questions.height', { name: member.name })}
       detail={t('csv.questions.heightReason')}
-      isAnswered={false}
+      isAnswered={isAnswered}
     >
       <AppTextInput
         label={t('members.height')}
@@ -46,7 +45,15 @@ export function HeightQuestion({
         onSubmitEditing={() => submitHeight()}
         errorMessage={describeIssue(t, fieldState.error, VALUE_RANGES.heightCm)}
       />
-      <AppButton variant="outlined" label={t('csv.questions.useHeight')} onPress={() => submitHeight()} />
+      {!isAnswered && <AppButton label={t('csv.questions.useHeight')} onPress={() => submitHeight()} />}
     </QuestionCard>
   );
+}
+
+/** Asks for each height that a weight needs. An answered question stays, so that it can be corrected. */
+export function HeightQuestions(props: ReviewSectionProps): ReactNode {
+  const { preview, options } = props;
+  return useFamily()
+    .members.filter(({ id }) => preview.memberIdsWithoutHeight.has(id) || options.heightByMemberId.has(id))
+    .map((member) => <HeightQuestion key={member.id} member={member} {...props} />);
 }
