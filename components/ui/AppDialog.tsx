@@ -36,7 +36,7 @@ export function AppDialog({
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { marginBottom: keyboardHeight }]}>
         <View role="dialog" aria-label={title} style={styles.body}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.15}>
               {title}
             </AppText>
