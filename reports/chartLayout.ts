@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { clamp } from '@/domain/numbers';
 import type { Reading } from '@/domain/reading';
 import type { DayRange } from '@/domain/time';
 import { buildValueAxis, listDayTicks, separateLabels } from '@/domain/trends/chartAxes';
@@ -32,10 +33,11 @@ export interface ChartLayout extends PlotArea {
 }
 
 const MIN_MARKER_SPACING = 7;
+const MAX_DAY_TICK_COUNT = 7;
 /** From this length, a range can hold the same day and month twice. */
 const YEAR_LABEL_MIN_DAY_COUNT = 366;
 /** The room for one date label, in multiples of the font size. */
-const DAY_LABEL_WIDTH_EM = { axis: 6, full: 8.5 };
+const DAY_LABEL_WIDTH_EM = { axis: 5.4, full: 8.5 };
 
 /** Positions `series` in `area`, each point at its true time. The screen and the PDF both draw the result. */
 export function buildChartLayout(
@@ -71,10 +73,8 @@ export function buildChartLayout(
   );
   const decimalCount = axis.ticks.every(Number.isInteger) ? 0 : 1;
   const dayStyle = dayCount >= YEAR_LABEL_MIN_DAY_COUNT ? 'full' : 'axis';
-  const maxDayTickCount = Math.max(
-    2,
-    Math.floor(area.width / (area.fontSize * DAY_LABEL_WIDTH_EM[dayStyle])),
-  );
+  const dayLabelWidth = area.fontSize * DAY_LABEL_WIDTH_EM[dayStyle];
+  const maxDayTickCount = clamp(Math.floor(area.width / dayLabelWidth), 2, MAX_DAY_TICK_COUNT);
 
   return {
     ...area,

@@ -28,8 +28,8 @@ export interface StatisticsRow {
   maximum: string;
   minimum: string;
   latest: string;
-  /** Against the previous period; `null` if that has no value. */
-  change: string | null;
+  /** The average of the previous period and the change since; `null` if that period has no value. */
+  comparison: { previousAverage: string; change: string } | null;
 }
 
 function describeSeries(
@@ -45,7 +45,13 @@ function describeSeries(
     maximum: formatFieldValue(statistics.maximum, field, units),
     minimum: formatFieldValue(statistics.minimum, field, units),
     latest: formatFieldValue(statistics.latest, field, units),
-    change: previousAverage === null ? null : formatChange(statistics.average, previousAverage, field, units),
+    comparison:
+      previousAverage === null
+        ? null
+        : {
+            previousAverage: formatAverage(previousAverage, field, units),
+            change: formatChange(statistics.average, previousAverage, field, units),
+          },
   };
 }
 
@@ -53,7 +59,8 @@ export function describeStatistics(series: Series[], context: ReportContext): St
   const rows = series.map((oneSeries) => describeSeries(oneSeries, context));
   const [systolic, diastolic, ...otherRows] = rows;
   if (systolic?.field !== 'systolic' || !diastolic) return rows;
-  const join = (key: keyof StatisticsRow): string => `${systolic[key]}/${diastolic[key]}`;
+  const join = (key: 'average' | 'maximum' | 'minimum' | 'latest'): string =>
+    `${systolic[key]}/${diastolic[key]}`;
   const pressureRow = {
     ...systolic,
     label: context.t('readings.kinds.bp'),
@@ -61,7 +68,11 @@ export function describeStatistics(series: Series[], context: ReportContext): St
     maximum: join('maximum'),
     minimum: join('minimum'),
     latest: join('latest'),
-    change: systolic.change && join('change'),
+    comparison: systolic.comparison &&
+      diastolic.comparison && {
+        previousAverage: `${systolic.comparison.previousAverage}/${diastolic.comparison.previousAverage}`,
+        change: `${systolic.comparison.change}/${diastolic.comparison.change}`,
+      },
   };
   return [pressureRow, ...otherRows];
 }

@@ -11,7 +11,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { StatisticsRow } from '@/reports/trendText';
 
 import { getLineColor } from './chart/lineColors';
-import { FigureCard } from './FigureCard';
+import { type Figure, FigureCard } from './FigureCard';
 
 /** A pressure can rise in one value and fall in the other. */
 function getChangeIcon(change: string): IconName {
@@ -31,17 +31,14 @@ export function ChangeCard({ rows, dayCount }: ChangeCardProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const title = t('trends.change.title', { count: dayCount });
-  const figures = rows.flatMap(({ field, label, change, unit }) =>
-    change === null
-      ? []
-      : {
-          icon: getChangeIcon(change),
-          color: getLineColor(field, palette),
-          label,
-          value: change,
-          detail: unit,
-        },
-  );
+  const figures = rows.flatMap(({ field, label, unit, comparison }): Figure[] => {
+    if (comparison === null) return [];
+    const { change, previousAverage } = comparison;
+    const detail = t('trends.change.previousAverage', { average: previousAverage, unit });
+    return [
+      { icon: getChangeIcon(change), color: getLineColor(field, palette), label, value: change, detail },
+    ];
+  });
   if (figures.length > 0) return <FigureCard title={title} figures={figures} />;
   return (
     <GradientCard style={styles.card}>

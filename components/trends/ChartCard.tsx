@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/ui/AppButton';
-import { AppText } from '@/components/ui/AppText';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { SPACING } from '@/constants/tokens';
 import type { Series } from '@/domain/trends/series';
@@ -11,7 +10,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useReportContext } from '@/hooks/useReportContext';
 import { describeReferences } from '@/reports/referenceText';
 
-import { ChartLegend } from './chart/ChartLegend';
+import { ChartLegend, ReferenceLegend } from './chart/ChartLegend';
 import { TrendChart } from './chart/TrendChart';
 
 const PLOT_HEIGHTS = { short: 140, phone: 184, tablet: 300 };
@@ -32,7 +31,6 @@ export function ChartCard({
   const context = useReportContext();
   const { isShort, hasTwoColumns, isCompact } = useLayout();
   const tallHeight = hasTwoColumns ? PLOT_HEIGHTS.tablet : PLOT_HEIGHTS.phone;
-  const references = describeReferences(series, trend.glucoseType, context);
   return (
     <GradientCard style={styles.card}>
       <View style={isCompact ? styles.stackedHeader : styles.header}>
@@ -50,15 +48,7 @@ export function ChartCard({
         series={series}
         plotHeight={isShort ? PLOT_HEIGHTS.short : tallHeight}
       />
-      {references.length > 0 && (
-        <View style={styles.references}>
-          {references.map((reference) => (
-            <AppText key={reference} variant="caption" isSecondary style={styles.reference}>
-              {reference}
-            </AppText>
-          ))}
-        </View>
-      )}
+      <ReferenceLegend texts={describeReferences(series, trend.glucoseType, context)} />
       {children}
     </GradientCard>
   );
@@ -68,6 +58,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.card, paddingHorizontal: 14 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   stackedHeader: { flexDirection: 'column-reverse', gap: SPACING.sm },
-  references: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.md },
-  reference: { flexShrink: 1 },
 });

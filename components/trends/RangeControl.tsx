@@ -50,6 +50,8 @@ function CustomRange({ range: { firstDay, lastDay }, onChange }: CustomRangeProp
   );
 }
 
+type PresetOrCustom = number | 'custom';
+
 interface RangeControlProps {
   choice: RangeChoice;
   /** The days that `choice` covers. A custom range starts from them. */
@@ -60,7 +62,7 @@ interface RangeControlProps {
 export function RangeControl({ choice, range, onChange }: RangeControlProps): ReactNode {
   const { t } = useTranslation();
   const isCustom = typeof choice !== 'number';
-  const choices: Choice<number | 'custom'>[] = [
+  const choices: Choice<PresetOrCustom>[] = [
     ...PRESET_DAY_COUNTS.map((dayCount) => ({
       value: dayCount,
       label: t('trends.presetRange', { dayCount }),
@@ -69,7 +71,7 @@ export function RangeControl({ choice, range, onChange }: RangeControlProps): Re
   ];
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<PresetOrCustom>
         label={t('trends.range')}
         choices={choices}
         value={isCustom ? 'custom' : choice}

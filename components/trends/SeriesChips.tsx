@@ -8,6 +8,8 @@ import { BODY_FIELDS } from '@/domain/trends/seriesField';
 import type { Trend } from '@/domain/trends/trend';
 import type { TrendSelection } from '@/hooks/useTrendSelection';
 
+type TypeOrAll = GlucoseType | 'all';
+
 interface SeriesChipsProps {
   trend: Trend;
   selection: TrendSelection;
@@ -33,7 +35,7 @@ export function SeriesChips({ trend, selection }: SeriesChipsProps): ReactNode {
     trend.glucoseType,
     'hba1c',
   ];
-  const choices: Choice<GlucoseType | 'all'>[] = [
+  const choices: Choice<TypeOrAll>[] = [
     { value: 'all', label: t('trends.allTypes') },
     ...GLUCOSE_TYPES.filter((type) => offeredTypes.includes(type)).map((type) => ({
       value: type,
@@ -41,7 +43,7 @@ export function SeriesChips({ trend, selection }: SeriesChipsProps): ReactNode {
     })),
   ];
   return (
-    <ChoiceChips
+    <ChoiceChips<TypeOrAll>
       label={t('trends.glucoseType')}
       choices={choices}
       value={trend.glucoseType ?? 'all'}

@@ -9,22 +9,17 @@ export interface ValueAxis {
 }
 
 const MAX_INTERVAL_COUNT = 5;
-const STEP_MULTIPLIERS = [1, 2, 2.5, 5];
-const STEP_MAGNITUDES = [0.1, 1, 10, 100];
-/** Steps of 0.25 and 2.5 are left out, because their labels need another decimal. */
-const STEPS = STEP_MAGNITUDES.flatMap((magnitude) =>
-  STEP_MULTIPLIERS.filter((multiplier) => magnitude >= 10 || Number.isInteger(multiplier)).map(
-    (multiplier) => multiplier * magnitude,
-  ),
-);
-/** The least space around the values, as a share of the highest, so that equal values sit mid-chart. */
-const MARGIN_RATIO = 0.015;
+const STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 25, 50, 100, 200, 500];
+/** The least span of an axis, as a share of its highest value, so that equal values sit mid-chart. */
+const MIN_SPAN_RATIO = 0.03;
 
-/** Returns an axis with round ticks that holds all `values`, which are positive, clear of both ends. */
+/** Returns an axis with round ticks that holds all `values`, which are positive. */
 export function buildValueAxis(values: number[]): ValueAxis {
-  const margin = Math.max(...values) * MARGIN_RATIO;
-  const lowest = Math.max(0, Math.min(...values) - margin);
-  const highest = Math.max(...values) + margin;
+  const maximum = Math.max(...values);
+  const minimum = Math.min(...values);
+  const margin = Math.max(0, maximum * MIN_SPAN_RATIO - (maximum - minimum)) / 2;
+  const lowest = minimum - margin;
+  const highest = maximum + margin;
   const countIntervals = (step: number): number => Math.ceil(highest / step) - Math.floor(lowest / step);
   const step = STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT) ?? highest;
   const getTick = (index: number): number => roundTo((Math.floor(lowest / step) + index) * step, 1);
@@ -36,7 +31,8 @@ export function buildValueAxis(values: number[]): ValueAxis {
 /** Returns at most `maxTickCount` evenly spread days, from the first of `range` to the last. */
 export function listDayTicks(range: DayRange, maxTickCount: number): DayNumber[] {
   const dayCount = countDays(range);
-  const tickCount = Math.min(maxTickCount, dayCount);
+  // Without room for every day, ticks stay two days apart, so that rounding cannot crowd a pair.
+  const tickCount = dayCount <= maxTickCount ? dayCount : Math.min(maxTickCount, Math.ceil(dayCount / 2));
   const step = (dayCount - 1) / Math.max(tickCount - 1, 1);
   return Array.from({ length: tickCount }, (_, index) => range.firstDay + Math.round(index * step));
 }

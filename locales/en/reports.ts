@@ -36,6 +36,7 @@ export const reports = {
     evening: '18:00–03:59',
   },
   typeAverage: '{{type}} average',
+  lowList: 'Each low reading',
   inThisPeriod: 'In this period',
   statistics: 'Statistics',
   references: 'Reference values',

@@ -22,6 +22,7 @@ export const trends = {
   change: {
     title_one: 'Change from the day before',
     title_other: 'Change from the {{count}} days before',
+    previousAverage: 'Was {{average}} {{unit}}',
     unavailable: 'There are no readings from then to compare with.',
   },
   shares: 'Readings by level',

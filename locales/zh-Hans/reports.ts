@@ -38,6 +38,7 @@ export const reports: typeof en.reports = {
     evening: '18:00–03:59',
   },
   typeAverage: '{{type}}平均',
+  lowList: '低血糖记录',
   inThisPeriod: '本期间内',
   statistics: '统计',
   references: '参考值',

@@ -24,6 +24,7 @@ export const trends: typeof en.trends = {
   change: {
     title_one: '与前 {{count}} 天相比',
     title_other: '与前 {{count}} 天相比',
+    previousAverage: '之前 {{average}} {{unit}}',
     unavailable: '那段时间没有记录，无法比较。',
   },
   shares: '各等级占比',

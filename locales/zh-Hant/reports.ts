@@ -38,6 +38,7 @@ export const reports: typeof en.reports = {
     evening: '18:00–03:59',
   },
   typeAverage: '{{type}}平均',
+  lowList: '低血糖紀錄',
   inThisPeriod: '本期間內',
   statistics: '統計',
   references: '參考值',

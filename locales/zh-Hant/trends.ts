@@ -24,6 +24,7 @@ export const trends: typeof en.trends = {
   change: {
     title_one: '與前 {{count}} 天相比',
     title_other: '與前 {{count}} 天相比',
+    previousAverage: '之前 {{average}} {{unit}}',
     unavailable: '那段時間沒有紀錄，無法比較。',
   },
   shares: '各等級占比',

@@ -10,7 +10,7 @@ import { type Markup, markup } from './markup';
 const CHART_WIDTH = 690;
 const FONT_SIZE = 10;
 const GUTTER = { top: 8, side: 36, bottom: 22 };
-/** A line without a marker on every point still has this many, which tell it from the others. */
+/** One of several dense lines has only this many markers, which tell it from the others. */
 const SPARSE_MARKER_COUNT = 12;
 
 interface LineStyle {
@@ -42,6 +42,10 @@ const LINE_STYLES: Partial<Record<SeriesField, LineStyle>> = {
   hdlMgdl: FOURTH_STYLE,
 };
 
+function getLineStyle(field: SeriesField): LineStyle {
+  return LINE_STYLES[field] ?? SINGLE_STYLE;
+}
+
 interface Position {
   x: number;
   y: number;
@@ -52,7 +56,7 @@ function formatPosition({ x, y }: Position): string {
 }
 
 function renderLine(field: SeriesField, points: Position[], markers: Position[]): Markup {
-  const { color, width, markerPath, isMarkerFilled } = LINE_STYLES[field] ?? SINGLE_STYLE;
+  const { color, width, markerPath, isMarkerFilled } = getLineStyle(field);
   const markersPath = markers.map((marker) => `M${formatPosition(marker)}${markerPath}`).join('');
   return markup`<g stroke="${color}" stroke-linejoin="round">
     <path fill="none" stroke-width="${width}" d="M${points.map(formatPosition).join('L')}"/>
@@ -68,10 +72,11 @@ function renderAxes({ width, height, valueTicks, dayTicks, references }: ChartLa
       <text x="${x}" y="${height + 16}" text-anchor="middle">${label}</text>`,
   )}${references.map(
     ({
+      field,
       y,
       label,
       labelY,
-    }) => markup`<path stroke="#333" stroke-width="0.7" stroke-dasharray="4 3" d="M0 ${y}H${width}"/>
+    }) => markup`<path stroke="${getLineStyle(field).color}" stroke-width="0.7" stroke-dasharray="4 3" d="M0 ${y}H${width}"/>
       <text x="${width + 5}" y="${labelY + 3.5}" font-weight="700">${label}</text>`,
   )}`;
 }
@@ -97,7 +102,8 @@ export function renderChart(
   const area = { width: CHART_WIDTH - 2 * GUTTER.side, height: plotHeight, fontSize: FONT_SIZE };
   const layout = buildChartLayout(series, range, area, context);
   const lines = layout.lines.map(({ field, points, hasMarkers }) => {
-    const markerInterval = hasMarkers ? 1 : Math.ceil(points.length / SPARSE_MARKER_COUNT);
+    const markerInterval =
+      hasMarkers || series.length === 1 ? 1 : Math.ceil(points.length / SPARSE_MARKER_COUNT);
     return renderLine(
       field,
       points,

@@ -8,6 +8,13 @@ import { type Markup, markup } from './markup';
 
 /** More would push the disclaimer off page one. The logbook marks every low. */
 const MAX_LISTED_LOW_COUNT = 36;
+/** These match the `.lows` rules. */
+const LOW_LIST = { columnCount: 3, lineHeight: 14 };
+
+/** Returns the CSS pixels that the chart gives up for the list of lows. */
+export function estimateLowListHeight({ lows }: GlucoseSummary): number {
+  return Math.ceil(Math.min(lows.length, MAX_LISTED_LOW_COUNT) / LOW_LIST.columnCount) * LOW_LIST.lineHeight;
+}
 
 export function renderGlucoseTypes({ byType }: GlucoseSummary, context: ReportContext): Markup {
   const { t, units } = context;
@@ -34,7 +41,7 @@ export function renderLows({ lows }: GlucoseSummary, context: ReportContext): Ma
   const { t } = context;
   const listedLows = lows.slice(-MAX_LISTED_LOW_COUNT);
   const earlierLowCount = lows.length - listedLows.length;
-  return markup`<h3>${t('trends.lows')}</h3>
+  return markup`<h3>${t('reports.lowList')}</h3>
     <ul class="lows">${listedLows.map((reading) => renderLow(reading, context))}</ul>
     ${earlierLowCount > 0 && markup`<p class="muted">${t('reports.earlierLows', { count: earlierLowCount })}</p>`}`;
 }

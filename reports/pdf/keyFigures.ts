@@ -1,13 +1,18 @@
+import { classifyLipidValue } from '@/domain/status';
 import type { GlucoseSummary } from '@/domain/trends/glucoseSummary';
+import type { Series } from '@/domain/trends/series';
+import { isLipidField } from '@/domain/trends/seriesField';
 import type { Trend } from '@/domain/trends/trend';
 
+import { formatFieldValue, getFieldLabel, getFieldUnit } from '../fieldText';
 import type { ReportContext } from '../ReportContext';
 import { describeDayParts, describeHba1c, describeStatistics, MISSING_VALUE } from '../trendText';
 import { type Markup, markup } from './markup';
+import { renderWithStatusMark } from './statusMark';
 
 interface KeyFigure {
   label: string;
-  value: string;
+  value: Markup | string;
   detail: string;
 }
 
@@ -24,14 +29,23 @@ function listGlucoseFigures({ lows, latestHba1c }: GlucoseSummary, context: Repo
   ];
 }
 
+function describeLatestValue({ field, statistics: { latest } }: Series, context: ReportContext): KeyFigure {
+  const { t, units } = context;
+  const status = isLipidField(field) ? classifyLipidValue(latest, field) : 'normal';
+  return {
+    label: getFieldLabel(field, context),
+    value: renderWithStatusMark(formatFieldValue(latest, field, units), status),
+    detail: `${getFieldUnit(field, context)} · ${t('trends.statistics.latest')}`,
+  };
+}
+
 /** Averages lead for daily measurements; the latest values lead for occasional ones. */
 function listKeyFigures(
   { series, pressure, glucose, glucoseType }: Trend,
   context: ReportContext,
 ): KeyFigure[] {
   const { t } = context;
-  const rows = describeStatistics(series, context);
-  const averageFigures = rows
+  const averageFigures = describeStatistics(series, context)
     .slice(0, 1)
     .map(({ average, unit }) => ({ label: t('trends.statistics.average'), value: average, detail: unit }));
   if (pressure !== null) {
@@ -44,11 +58,7 @@ function listKeyFigures(
   }
   if (glucose !== null && glucoseType === null)
     return [...averageFigures, ...listGlucoseFigures(glucose, context)];
-  return rows.map(({ label, latest, unit }) => ({
-    label,
-    value: latest,
-    detail: `${unit} · ${t('trends.statistics.latest')}`,
-  }));
+  return series.map((oneSeries) => describeLatestValue(oneSeries, context));
 }
 
 /** The large numbers that a doctor reads first. */

@@ -13,15 +13,15 @@ import { type Markup, markup } from './markup';
 import { paginateTable, type TableRow } from './paginateTable';
 import { renderWithStatusMark } from './statusMark';
 
-/** In CSS pixels. The note takes the rest of the line, which is at least 180. */
+/** In CSS pixels. The note takes the rest of the line, which is at least 155. */
 const COLUMN_WIDTHS = { time: 102, value: 58, status: 86 };
-const DETAILS_WIDTHS: Partial<Record<ReadingKind, number>> = { bp: 104, glucose: 226 };
+const DETAILS_WIDTHS: Partial<Record<ReadingKind, number>> = { bp: 104, glucose: 250 };
 /** Deliberately low, to allow for capitals and for wrapping at word ends. A Chinese character counts two. */
-const NOTE_LINE_LENGTH = 26;
+const LINE_LENGTHS = { note: 26, details: 42 };
 const WIDE_CHARACTERS = /[\u1100-\uffff]/g;
 
-function estimateLineCount(note: string): number {
-  return Math.max(1, Math.ceil(note.replace(WIDE_CHARACTERS, '..').length / NOTE_LINE_LENGTH));
+function estimateLineCount(text: string, lineLength: number): number {
+  return Math.max(1, Math.ceil(text.replace(WIDE_CHARACTERS, '..').length / lineLength));
 }
 
 /** Translates each label once: a call of `t` costs more than the rest of a row. */
@@ -40,7 +40,7 @@ function describeDetails(reading: Reading, labels: typeof en.readings): string {
     details.push(labels.glucoseTypes[reading.glucoseType]);
     details.push(reading.medicated && labels.medicated, reading.exercised && labels.exercised);
   }
-  return details.filter(Boolean).join(', ');
+  return details.filter(Boolean).join(' · ');
 }
 
 function renderValue(reading: Reading, field: SeriesField, { units }: ReportContext): Markup | string {
@@ -70,13 +70,18 @@ export function renderReadingPages(trend: Trend, includesNotes: boolean, context
 
   function buildRow(reading: Reading, index: number): TableRow {
     const note = includesNotes ? reading.note : '';
+    const details = describeDetails(reading, labels);
     const { status } = reading;
     const isChildReading = index < trend.childReadingCount;
     const cells = markup`<td>${formatIsoDate(getLocalDay(reading))} ${context.dates.formatTime(reading)}</td>
       ${trend.series.map(({ field }) => markup`<td>${renderValue(reading, field, context)}</td>`)}
       <td class="text status">${isChildReading ? MISSING_VALUE : renderWithStatusMark(labels.statuses[status], status)}</td>
-      ${hasDetails && markup`<td class="text">${describeDetails(reading, labels)}</td>`}<td class="text">${note}</td>`;
-    return { cells, lineCount: estimateLineCount(note) };
+      ${hasDetails && markup`<td class="text">${details}</td>`}<td class="text">${note}</td>`;
+    const lineCount = Math.max(
+      estimateLineCount(note, LINE_LENGTHS.note),
+      estimateLineCount(details, LINE_LENGTHS.details),
+    );
+    return { cells, lineCount };
   }
 
   return paginateTable({

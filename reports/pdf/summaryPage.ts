@@ -21,11 +21,11 @@ import {
   MISSING_VALUE,
 } from '../trendText';
 import { renderChart } from './chartMarkup';
-import { renderGlucoseTypes, renderLows } from './glucoseMarkup';
+import { estimateLowListHeight, renderGlucoseTypes, renderLows } from './glucoseMarkup';
 import { renderKeyFigures } from './keyFigures';
 import { type Markup, markup } from './markup';
 
-const PLOT_HEIGHTS = { bp: 290, glucose: 150, lipid: 280, body: 85 };
+const PLOT_HEIGHTS = { bp: 360, glucose: 290, lipid: 360, body: 100 };
 const STATISTIC_COLUMNS = ['average', 'maximum', 'minimum', 'latest'] as const;
 
 function renderTitle(member: Member, trend: Trend, context: ReportContext): Markup {
@@ -47,16 +47,17 @@ function renderTitle(member: Member, trend: Trend, context: ReportContext): Mark
     <p><b>${describeRange(trend.range, context)}</b></p><p>${coverage}</p></div></header>`;
 }
 
-function renderCharts({ kind, series, range }: Trend, context: ReportContext): Markup[] {
+function renderCharts({ kind, series, range, glucose }: Trend, context: ReportContext): Markup[] {
+  const plotHeight = PLOT_HEIGHTS[kind] - (glucose === null ? 0 : estimateLowListHeight(glucose));
   const groups = kind === 'body' ? series.map((oneSeries) => [oneSeries]) : [series];
-  return groups.map((group) => renderChart(group, range, PLOT_HEIGHTS[kind], context));
+  return groups.map((group) => renderChart(group, range, plotHeight, context));
 }
 
 function renderStatistics({ series, range }: Trend, context: ReportContext): Markup {
   const { t } = context;
   const rows = describeStatistics(series, context).map(
     (row) => markup`<tr><td><b>${row.label}</b> <small>${row.unit}</small></td>
-      ${STATISTIC_COLUMNS.map((name) => markup`<td>${row[name]}</td>`)}<td>${row.change ?? MISSING_VALUE}</td></tr>`,
+      ${STATISTIC_COLUMNS.map((name) => markup`<td>${row[name]}</td>`)}<td>${row.comparison?.change ?? MISSING_VALUE}</td></tr>`,
   );
   return markup`<h3>${t('reports.statistics')}</h3><table><thead><tr><th></th>
     ${STATISTIC_COLUMNS.map((name) => markup`<th>${t(`trends.statistics.${name}`)}</th>`)}

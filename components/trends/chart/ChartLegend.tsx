@@ -33,9 +33,33 @@ export function ChartLegend({ series }: { series: Series[] }): ReactNode {
   );
 }
 
+/** Says what the dashed lines mark. */
+export function ReferenceLegend({ texts }: { texts: string[] }): ReactNode {
+  const { palette } = useAppTheme();
+  if (texts.length === 0) return null;
+  const dash = [styles.dash, { backgroundColor: palette.strongOutline }];
+  return (
+    <View style={styles.legend}>
+      {texts.map((text) => (
+        <View key={text} style={styles.entry}>
+          <View style={styles.dashes}>
+            <View style={dash} />
+            <View style={dash} />
+          </View>
+          <AppText variant="caption" isSecondary style={styles.label}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.sm + 2, rowGap: 2 },
   entry: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
+  dashes: { flexDirection: 'row', gap: 2 },
+  dash: { width: 4, height: 1.5 },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
 });

@@ -70,7 +70,7 @@ export function ReportImage({ member, trend, chartSeries, ref }: ReportImageProp
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card, padding: SPACING.card },
   titles: { flex: 1 },
-  body: { gap: SPACING.xs, padding: SPACING.card },
+  body: { gap: 6, padding: SPACING.card },
   fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   footer: { paddingHorizontal: SPACING.card, paddingVertical: SPACING.sm },
 });
