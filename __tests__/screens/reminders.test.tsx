@@ -160,10 +160,11 @@ describe('the list', () => {
     expect(screen.getByText('Taken 09:00')).toBeOnTheScreen();
   });
 
-  it('undoes a taken dose', async () => {
+  it('undoes a taken dose after confirmation', async () => {
     const { storage } = await renderApp({ url, reminders });
     await press(/^Mark taken/);
     await press(/^Undo/);
+    await press('Not taken');
     expect(await storage.doses.listAll()).toEqual([]);
   });
 

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/ui/AppButton';
+import { AppDialog } from '@/components/ui/AppDialog';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { FlatCard } from '@/components/ui/FlatCard';
@@ -54,6 +55,14 @@ function DoseRow({ dose }: { dose: DailyDose }): ReactNode {
   const undoing = useStorageMutation(({ doses }) => doses.delete(doseKey), { onSuccess: playDeleteHaptic });
   const details = `${getRecipientName(reminder, members, t)} · ${reminder.time}`;
   const action = takenAt === null ? 'mark' : 'undo';
+  // Undo replaces the button that marks the dose, so without a question a double tap would erase it.
+  const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const closeDialog = (): void => setIsConfirmingUndo(false);
+
+  function confirmUndo(): void {
+    closeDialog();
+    undoing.mutate();
+  }
 
   return (
     <View style={[styles.row, isCompact && styles.stack]}>
@@ -73,8 +82,19 @@ function DoseRow({ dose }: { dose: DailyDose }): ReactNode {
         variant={action === 'mark' ? 'pill' : 'text'}
         label={t(`reminders.doses.${action}`)}
         accessibilityLabel={t(`reminders.doses.${action}Label`, { dose: `${reminder.title}, ${details}` })}
-        onPress={() => (action === 'mark' ? marking : undoing).mutate()}
+        onPress={() => (action === 'mark' ? marking.mutate() : setIsConfirmingUndo(true))}
       />
+      {isConfirmingUndo && (
+        <AppDialog
+          title={t('reminders.doses.undoTitle')}
+          message={`${reminder.title}\n${details}`}
+          onDismiss={closeDialog}
+          actions={[
+            { label: t('common.cancel'), onPress: closeDialog },
+            { label: t('reminders.doses.undoConfirm'), onPress: confirmUndo, isDestructive: true },
+          ]}
+        />
+      )}
     </View>
   );
 }

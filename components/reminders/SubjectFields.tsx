@@ -7,10 +7,12 @@ import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FlatCard } from '@/components/ui/FlatCard';
+import { RadioList } from '@/components/ui/RadioList';
 import { SPACING } from '@/constants/tokens';
 import { useFamily } from '@/context/FamilyContext';
 import { MAX_TITLE_LENGTH } from '@/domain/reminder';
 import type { ReminderFormValues } from '@/domain/reminderForm';
+import { useLayout } from '@/hooks/useLayout';
 import { describeIssue } from '@/locales/validationText';
 
 /** The title and the member. */
@@ -19,6 +21,8 @@ export function SubjectFields({ control }: { control: Control<ReminderFormValues
   const { members } = useFamily();
   const title = useController({ control, name: 'title' });
   const memberId = useController({ control, name: 'memberId' }).field;
+  // A chip has one line, which cuts a name off when the text is large.
+  const MemberChoices = useLayout().isCompact ? RadioList : ChoiceChips;
   return (
     <FlatCard style={styles.card}>
       <AppTextInput
@@ -31,7 +35,7 @@ export function SubjectFields({ control }: { control: Control<ReminderFormValues
       />
       <View style={styles.member}>
         <AppText>{t('reminders.form.member')}</AppText>
-        <ChoiceChips<string | null>
+        <MemberChoices<string | null>
           label={t('reminders.form.member')}
           choices={[
             ...members.map(({ id, name }) => ({ value: id, label: name })),

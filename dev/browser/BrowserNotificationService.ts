@@ -16,6 +16,8 @@ function createButton(textContent: string, style: string, onclick: () => unknown
 
 /** Behaves like Android, and draws due notifications over the page while the tab is open. */
 export class BrowserNotificationService extends FakeNotificationService {
+  private readonly tray = Object.assign(document.createElement('div'), { style: STYLES.tray });
+
   constructor(private readonly condition: PreviewOptions['notifications']) {
     super('android');
     this.grantsPermission = condition !== 'denied';
@@ -25,11 +27,9 @@ export class BrowserNotificationService extends FakeNotificationService {
       hasExactAlarms: condition !== 'restricted',
       hasPowerManager: condition === 'restricted',
     };
-    const tray = document.body.appendChild(
-      Object.assign(document.createElement('div'), { style: STYLES.tray }),
-    );
+    document.body.append(this.tray);
     this.displayedStore.subscribe(({ displayed }) =>
-      tray.replaceChildren(...displayed.map((notification) => this.createCard(notification))),
+      this.tray.replaceChildren(...displayed.map((notification) => this.createCard(notification))),
     );
   }
 
@@ -38,6 +38,8 @@ export class BrowserNotificationService extends FakeNotificationService {
   ): Promise<void> {
     if (this.condition === 'failing') throw new Error('Injected fault: failing notifications');
     await super.replacePending(...parameters);
+    // End-to-end tests wait for this before they move the clock.
+    this.tray.dataset.hasPending = String((await this.listPending()).length > 0);
   }
 
   override async openAlarmSettings(): Promise<void> {

@@ -1,4 +1,4 @@
-// Usage: npx tsx dev/sounds/writeSounds.ts
+// Usage: npm run generate:sounds
 import { writeFileSync } from 'node:fs';
 
 import type { ReminderSound } from '@/domain/reminder';

@@ -43,6 +43,9 @@ defineTour('Reminder dialogs and notifications', DEMO, async ({ page, capture })
   await capture('reminder-notification');
   await getButton(page, 'Dismiss').click();
   await capture('reminders-due');
+  await getButtonStartingWith(page, 'Mark taken').click();
+  await getButtonStartingWith(page, 'Undo').click();
+  await capture('reminders-undo');
 });
 
 defineTour('First reminder', { notifications: 'denied' }, async ({ page, capture }) => {

@@ -53,6 +53,8 @@ export const reminders = {
     mark: 'Mark taken',
     markLabel: 'Mark taken: {{dose}}',
     undo: 'Undo',
+    undoTitle: 'Mark this dose as not taken?',
+    undoConfirm: 'Not taken',
     undoLabel: 'Undo: {{dose}}',
   },
   recurrence: {

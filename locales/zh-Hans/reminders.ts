@@ -55,6 +55,8 @@ export const reminders: typeof en.reminders = {
     mark: '打卡',
     markLabel: '打卡：{{dose}}',
     undo: '撤销',
+    undoTitle: '改为未用药？',
+    undoConfirm: '未用药',
     undoLabel: '撤销：{{dose}}',
   },
   recurrence: {

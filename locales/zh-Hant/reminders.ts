@@ -55,6 +55,8 @@ export const reminders: typeof en.reminders = {
     mark: '打卡',
     markLabel: '打卡：{{dose}}',
     undo: '復原',
+    undoTitle: '改為未用藥？',
+    undoConfirm: '未用藥',
     undoLabel: '復原：{{dose}}',
   },
   recurrence: {
