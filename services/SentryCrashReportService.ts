@@ -22,6 +22,7 @@ export class SentryCrashReportService implements CrashReportService {
       enableAutoSessionTracking: false,
       sendClientReports: false,
       maxBreadcrumbs: 0,
+      attachStacktrace: false,
       defaultIntegrations: false,
       integrations: [
         reactNativeErrorHandlersIntegration(),

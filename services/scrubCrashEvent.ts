@@ -33,14 +33,14 @@ function scrubException({ type = '', mechanism, stacktrace }: Exception): Except
 
 /** Builds the outgoing event from an allowlist of fields. Returns `null` for an event without an error. */
 export function scrubCrashEvent(event: ErrorEvent): ErrorEvent | null {
-  const { type, event_id, timestamp, level, platform, release, environment, debug_meta, exception } = event;
+  const { type, event_id, timestamp, level, release, environment, debug_meta, exception } = event;
   if (!exception?.values?.length) return null;
   return {
     type,
     event_id,
     timestamp,
     level,
-    platform,
+    platform: 'javascript',
     release,
     environment,
     debug_meta,
