@@ -231,6 +231,12 @@ describe('a photo without a result', () => {
     expect(screen.getByTestId('camera')).toBeOnTheScreen();
   });
 
+  it('leaves the keypad closed, so that its message stays in view', async () => {
+    await openScreen({ recognition: new FakeRecognitionService('empty') });
+    await takePhoto();
+    expect(screen.getByLabelText('Systolic')).toHaveProp('autoFocus', false);
+  });
+
   it('is deleted when it cannot be decoded', async () => {
     const { services, listDeletedUris } = await openScreen();
     services.images.createJpeg.mockRejectedValue(new Error('not an image'));

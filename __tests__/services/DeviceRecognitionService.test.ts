@@ -62,16 +62,14 @@ it('rejects on a network error', async () => {
   await expect(recognizePhoto()).rejects.toThrow('Network request failed');
 });
 
-it('aborts the request after 15 seconds', async () => {
+it('rejects and aborts after 15 seconds, even if the request never settles', async () => {
   jest.useFakeTimers();
-  sendRequest.mockImplementation(
-    ({ signal }: Request) =>
-      new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('aborted')))),
-  );
+  sendRequest.mockReturnValue(new Promise(() => undefined));
   const onError = jest.fn();
   recognizePhoto().catch(onError);
   await jest.advanceTimersByTimeAsync(14_999);
   expect(onError).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
-  expect(onError).toHaveBeenCalledWith(new Error('aborted'));
+  expect(onError).toHaveBeenCalledWith(new Error('POST /ocr timed out after 15000 ms'));
+  expect(sendRequest.mock.lastCall[0].signal.aborted).toBe(true);
 });

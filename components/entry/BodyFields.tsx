@@ -5,11 +5,11 @@ import { NumberErrors } from './NumberErrors';
 import { NumberTile } from './NumberTile';
 import { TileRow } from './TileRow';
 
-export function BodyFields(): ReactNode {
+export function BodyFields({ autoFocus }: { autoFocus: boolean }): ReactNode {
   return (
     <>
       <TileRow>
-        <NumberTile field="weightKg" isFirst />
+        <NumberTile field="weightKg" autoFocus={autoFocus} />
         <NumberTile field="heightCm" />
       </TileRow>
       <NumberErrors kind="body" />

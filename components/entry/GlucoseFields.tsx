@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldError } from '@/components/ui/FieldError';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/tokens';
 import { GLUCOSE_TYPES } from '@/domain/measurement';
 import { changeGlucoseType } from '@/domain/readingForm';
@@ -16,7 +17,7 @@ import { NumberErrors } from './NumberErrors';
 import { NumberTile } from './NumberTile';
 import { UnitChips } from './UnitChips';
 
-export function GlucoseFields(): ReactNode {
+export function GlucoseFields({ autoFocus }: { autoFocus: boolean }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const { control, getValues } = useReadingForm();
@@ -28,13 +29,14 @@ export function GlucoseFields(): ReactNode {
     <>
       <View style={[styles.value, !isCompact && styles.row]}>
         <View style={!isCompact && styles.tile}>
-          <NumberTile field="glucoseMgdl" isFirst />
+          <NumberTile field="glucoseMgdl" autoFocus={autoFocus} />
         </View>
         {glucoseType !== 'hba1c' && <UnitChips unitField="glucoseUnit" isVertical={!isCompact} />}
       </View>
       <NumberErrors kind="glucose" />
       <FieldError message={errors.glucoseType && t('entry.glucoseTypeRequired')} />
       <View style={styles.types}>
+        {isCompact && <SectionLabel>{t('entry.glucoseType')}</SectionLabel>}
         <ChoiceChips
           label={t('entry.glucoseType')}
           choices={GLUCOSE_TYPES.map((type) => ({ value: type, label: t(`readings.glucoseTypes.${type}`) }))}
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   value: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   tile: { flex: 1 },
-  types: { paddingTop: SPACING.xs },
+  types: { gap: SPACING.sm, paddingTop: SPACING.xs },
 });

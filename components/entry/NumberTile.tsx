@@ -16,7 +16,7 @@ export type Focusable = Pick<TextInput, 'focus'>;
 interface NumberTileProps extends Pick<TextInputProps, 'inputMode' | 'onChangeText' | 'onKeyPress'> {
   field: NumberField;
   /** Opens the keypad on this field if it is empty when it appears. */
-  isFirst?: boolean;
+  autoFocus?: boolean;
   /** Shown beside the unit. */
   badge?: ReactNode;
   ref?: Ref<Focusable>;
@@ -40,7 +40,7 @@ function getBorderColor({ isInvalid, isFromPhoto, isFocused }: TileState, palett
 /** A large number field between its label and its unit. It is tinted while its value is from a photo. */
 export function NumberTile({
   field,
-  isFirst = false,
+  autoFocus = false,
   badge,
   ref,
   ...inputProps
@@ -75,7 +75,7 @@ export function NumberTile({
         accessibilityHint={isFromPhoto ? t('photo.filled') : unit}
         value={text}
         placeholder={isFocused ? '' : '–'}
-        autoFocus={isFirst && text === ''}
+        autoFocus={autoFocus && text === ''}
         inputMode="decimal"
         autoComplete="off"
         disableFullscreenUI
@@ -102,7 +102,6 @@ export function NumberTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingBottom: 6,

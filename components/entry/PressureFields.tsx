@@ -10,7 +10,7 @@ import { NumberErrors } from './NumberErrors';
 import { type Focusable, NumberTile } from './NumberTile';
 import { TileRow } from './TileRow';
 
-export function PressureFields(): ReactNode {
+export function PressureFields({ autoFocus }: { autoFocus: boolean }): ReactNode {
   const { getValues } = useReadingForm();
   const updateForm = useUpdateForm();
   const tilesRef = useRef<Partial<Record<PressureField, Focusable | null>>>({});
@@ -43,7 +43,7 @@ export function PressureFields(): ReactNode {
               tilesRef.current[field] = tile;
             }}
             field={field}
-            isFirst={field === 'systolic'}
+            autoFocus={autoFocus && field === 'systolic'}
             inputMode="numeric"
             onChangeText={(text) => changeText(field, text)}
             onKeyPress={(event) => handleKeyPress(field, event)}

@@ -30,7 +30,7 @@ import { ValueCard } from './ValueCard';
 
 interface ReadingFormProps {
   start: ReadingFormStart;
-  /** Shown above the number fields. */
+  /** Shown above the number fields. The keypad then stays closed, since it could scroll this out of view. */
   notice?: ReactNode;
   onOpenCamera?: () => void;
 }
@@ -87,7 +87,7 @@ export function ReadingForm({ start, notice, onOpenCamera }: ReadingFormProps): 
               />
             )}
             {notice}
-            <ValueCard kind={kind} onOpenCamera={onOpenCamera} />
+            <ValueCard kind={kind} autoFocus={!notice} onOpenCamera={onOpenCamera} />
           </>
         }
         second={

@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import type { ReadingKind } from '@/domain/measurement';
 import { hasPhotoValues } from '@/domain/readingForm';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useLayout } from '@/hooks/useLayout';
 import { useFormSelector } from '@/hooks/useReadingForm';
 
 import { BodyFields } from './BodyFields';
@@ -21,7 +22,7 @@ import { LipidFields } from './LipidFields';
 import { PressureFields } from './PressureFields';
 import { UnitChips } from './UnitChips';
 
-const FIELDS_BY_KIND: Record<ReadingKind, ComponentType> = {
+const FIELDS_BY_KIND: Record<ReadingKind, ComponentType<{ autoFocus: boolean }>> = {
   bp: PressureFields,
   glucose: GlucoseFields,
   lipid: LipidFields,
@@ -30,13 +31,16 @@ const FIELDS_BY_KIND: Record<ReadingKind, ComponentType> = {
 
 interface ValueCardProps {
   kind: ReadingKind;
+  /** Opens the keypad on the first field. Lipids have none: any of their values may be the only one. */
+  autoFocus: boolean;
   /** Leave it out where a photo cannot fill the form. */
   onOpenCamera?: () => void;
 }
 
-function CardHeader({ kind, onOpenCamera }: ValueCardProps): ReactNode {
+function CardHeader({ kind, onOpenCamera }: Omit<ValueCardProps, 'autoFocus'>): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
+  const { isCompact } = useLayout();
   const isFromPhoto = useFormSelector(hasPhotoValues);
 
   if (onOpenCamera && isFromPhoto) {
@@ -58,7 +62,7 @@ function CardHeader({ kind, onOpenCamera }: ValueCardProps): ReactNode {
     );
   }
   return (
-    <View style={[styles.header, styles.wrapping]}>
+    <View style={[styles.header, isCompact && styles.wrapping]}>
       <View style={styles.title}>
         <AppIcon name={METRIC_ICONS[kind]} size={18} color={palette.metric[kind]} />
         <SectionLabel>{t(`readings.kinds.${kind}`)}</SectionLabel>
@@ -72,12 +76,12 @@ function CardHeader({ kind, onOpenCamera }: ValueCardProps): ReactNode {
 }
 
 /** The number fields of one metric, with their live status. */
-export function ValueCard({ kind, onOpenCamera }: ValueCardProps): ReactNode {
+export function ValueCard({ kind, autoFocus, onOpenCamera }: ValueCardProps): ReactNode {
   const Fields = FIELDS_BY_KIND[kind];
   return (
     <GradientCard style={styles.card}>
       <CardHeader kind={kind} onOpenCamera={onOpenCamera} />
-      <Fields />
+      <Fields autoFocus={autoFocus} />
     </GradientCard>
   );
 }
@@ -85,8 +89,8 @@ export function ValueCard({ kind, onOpenCamera }: ValueCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
-  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
-  title: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  title: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
   photoMessage: { flex: 1 },
   retake: { marginRight: -10 },
 });
