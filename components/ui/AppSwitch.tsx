@@ -11,5 +11,14 @@ interface AppSwitchProps {
 }
 
 export function AppSwitch({ label, value, onChange }: AppSwitchProps): ReactNode {
-  return <Switch aria-label={label} value={value} onValueChange={onChange} hitSlop={SPACING.card} />;
+  // Unlike View, Switch does not translate `aria-label`.
+  return (
+    <Switch
+      accessible
+      accessibilityLabel={label}
+      value={value}
+      onValueChange={onChange}
+      hitSlop={SPACING.card}
+    />
+  );
 }
