@@ -15,12 +15,12 @@ export interface TrendScreenData {
 
 export async function loadTrend(storage: Storage, member: Member, filter: TrendFilter): Promise<Trend> {
   const { kind, range } = filter;
-  const [readings, previousReadings, latestHba1c] = await Promise.all([
+  const [readings, previousAverages, latestHba1c] = await Promise.all([
     storage.readings.listInRange(member.id, kind, range),
-    storage.readings.listInRange(member.id, kind, getPreviousRange(range)),
+    storage.trends.calculateAverages(member.id, { ...filter, range: getPreviousRange(range) }),
     kind === 'glucose' ? storage.readings.findLatestHba1c(member.id, range.lastDay) : null,
   ]);
-  return buildTrend(member, filter, { readings, previousReadings, latestHba1c });
+  return buildTrend(member, filter, { readings, previousAverages, latestHba1c });
 }
 
 async function findLatestReading(
@@ -43,8 +43,6 @@ export async function loadTrendScreenData(
   const trend = await loadTrend(storage, member, filter);
   const latestReading = await findLatestReading(storage, member.id, filter);
   const recordedRange =
-    trend.readings.length === 0
-      ? await storage.activity.findRecordedRange(member.id, filter.kind, filter.glucoseType)
-      : null;
+    trend.readings.length === 0 ? await storage.trends.findRecordedRange(member.id, filter) : null;
   return { trend, latestReading, recordedRange };
 }

@@ -1,4 +1,4 @@
-import type { GlucoseType, ReadingKind } from '@/domain/measurement';
+import type { ReadingKind } from '@/domain/measurement';
 import type { DayNumber, DayRange } from '@/domain/time';
 
 import type { SqlExecutor } from './database';
@@ -16,12 +16,6 @@ export interface ActivityRepository {
   /** The totals of each metric that has a reading. */
   countByKind(memberId: string): Promise<KindTotal[]>;
   findLastDay(memberId: string): Promise<DayNumber | null>;
-  /** The days of a metric's first and last reading. A `glucoseType` of `null` is every type except HbA1c. */
-  findRecordedRange(
-    memberId: string,
-    kind: ReadingKind,
-    glucoseType: GlucoseType | null,
-  ): Promise<DayRange | null>;
   /** The number of consecutive days with a reading that ends `today` or the day before. */
   calculateStreak(memberId: string, today: DayNumber): Promise<number>;
 }
@@ -58,22 +52,6 @@ export function createActivityRepository(executor: SqlExecutor): ActivityReposit
       ),
 
     findLastDay: (memberId) => findLastDayUpTo('readings', memberId, Number.MAX_SAFE_INTEGER),
-
-    async findRecordedRange(memberId, kind, glucoseType) {
-      // SQLite uses the partial index only for a literal condition.
-      const source =
-        glucoseType === 'hba1c'
-          ? `readings INDEXED BY hba1c_readings WHERE glucose_type = 'hba1c' AND`
-          : `readings WHERE glucose_type IS NOT 'hba1c' AND`;
-      const selectDays = `SELECT local_day FROM ${source} member_id = ? AND kind = ? AND (? IS NULL OR glucose_type = ?)`;
-      const parameters = [memberId, kind, glucoseType, glucoseType];
-      const [range] = await executor.query<DayRange>(
-        `SELECT first.local_day AS firstDay, last.local_day AS lastDay
-         FROM (${selectDays} ORDER BY local_day LIMIT 1) AS first, (${selectDays} ORDER BY local_day DESC LIMIT 1) AS last`,
-        [...parameters, ...parameters],
-      );
-      return range ?? null;
-    },
 
     async calculateStreak(memberId, today) {
       const lastDay = await findLastDayUpTo('readings', memberId, today);

@@ -6,11 +6,13 @@ import { createMemberRepository, type MemberRepository } from './memberRepositor
 import { createNoticeRepository, type NoticeRepository } from './noticeRepository';
 import { createReadingRepository, type ReadingRepository } from './readingRepository';
 import { createReminderRepository, type ReminderRepository } from './reminderRepository';
+import { createTrendRepository, type TrendRepository } from './trendRepository';
 
 export interface Repositories {
   members: MemberRepository;
   readings: ReadingRepository;
   activity: ActivityRepository;
+  trends: TrendRepository;
   notices: NoticeRepository;
   reminders: ReminderRepository;
   doses: DoseRepository;
@@ -27,6 +29,7 @@ function createRepositories(executor: SqlExecutor): Repositories {
     members: createMemberRepository(executor),
     readings: createReadingRepository(executor),
     activity: createActivityRepository(executor),
+    trends: createTrendRepository(executor),
     notices: createNoticeRepository(executor),
     reminders: createReminderRepository(executor),
     doses: createDoseRepository(executor),

@@ -4,7 +4,7 @@ import type { TrendFilter } from '@/domain/trends/trend';
 import { countDays, limitRange } from '@/domain/trends/trendRange';
 import { loadTrendScreenData } from '@/reports/loadTrend';
 
-import { makeGlucose, makeLipids, makeMember, makePressure } from '../support/builders';
+import { makeBody, makeGlucose, makeLipids, makeMember, makePressure } from '../support/builders';
 import { openTestStorage } from '../support/testStorage';
 import { setTimeZone } from '../support/timeZone';
 import { takenAt, TODAY } from '../support/trends';
@@ -56,6 +56,32 @@ it('compares with the equally long period just before', async () => {
     makePressure({ systolic: 120, ...takenAt('2027-01-05T00:00') }),
   ]);
   expect(trend.series[0]?.previousAverage).toBe(135);
+});
+
+it.each([
+  [null, 120],
+  ['fasting', 100],
+  ['hba1c', 6.5],
+] as const)('compares the glucose type %s only with itself', async (glucoseType, expected) => {
+  const readings = ['2027-01-01T09:00', '2027-01-08T09:00'].flatMap((time) => [
+    makeGlucose({ glucoseMgdl: 100, ...takenAt(time) }),
+    makeGlucose({ glucoseType: 'random', glucoseMgdl: 140, ...takenAt(time) }),
+    makeGlucose({ glucoseType: 'hba1c', glucoseMgdl: 6.5, ...takenAt(time) }),
+  ]);
+  const { trend } = await loadSevenDays(readings, { glucoseType });
+  expect(trend.series).toMatchObject([{ previousAverage: expected }]);
+});
+
+it.each([
+  ['blood pressure', makePressure({ systolic: 120, diastolic: 80, pulse: 70 }), [120, 80, 70]],
+  ['lipids', makeLipids({ tcMgdl: 190, hdlMgdl: 50, ldlMgdl: 110, tgMgdl: 130 }), [190, 50, 110, 130]],
+  ['the body', makeBody({ weightKg: 65, heightCm: 170 }), [65, 22.5, 170]],
+])('has a previous average for each value of %s', async (_title, reading, expected) => {
+  const { trend } = await loadSevenDays([
+    reading,
+    { ...reading, id: 'earlier', ...takenAt('2027-01-01T09:00') },
+  ]);
+  expect(trend.series.map(({ previousAverage }) => previousAverage)).toEqual(expected);
 });
 
 it('finds the latest HbA1c before the range', async () => {

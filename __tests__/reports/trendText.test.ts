@@ -2,7 +2,7 @@ import { buildReportFileName } from '@/reports/reportFileName';
 import { buildTextSummary } from '@/reports/textSummary';
 import { describeStatistics, formatShare } from '@/reports/trendText';
 
-import { makeGlucose, makeMember, makePressure } from '../support/builders';
+import { makeGlucose, makeMember } from '../support/builders';
 import { makeExamplePressures, makeReportContext, makeTrend, takenAt, TODAY } from '../support/trends';
 
 it('summarizes blood pressure for a chat', () => {
@@ -39,12 +39,9 @@ it('summarizes glucose in mmol/L, with HbA1c as a percentage', () => {
 });
 
 it('gives the change as the difference of the displayed averages', () => {
-  const previousReadings = [
-    makePressure({ systolic: 133, diastolic: 81 }),
-    makePressure({ systolic: 134, diastolic: 81 }),
-  ];
+  const previousAverages = { systolic: 133.5, diastolic: 81 };
   const [row] = describeStatistics(
-    makeTrend(makeExamplePressures(), { previousReadings }).series,
+    makeTrend(makeExamplePressures(), { previousAverages }).series,
     makeReportContext(),
   );
   expect(row?.comparison).toEqual({ previousAverage: '134/81', change: '−4/+2' });

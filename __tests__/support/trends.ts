@@ -2,6 +2,7 @@ import type { Language } from '@/domain/language';
 import type { Member } from '@/domain/member';
 import type { Reading, ReadingOf } from '@/domain/reading';
 import { getTrailingRange, toDayNumber } from '@/domain/time';
+import type { FieldAverages } from '@/domain/trends/seriesField';
 import { buildTrend, type TrendFilter } from '@/domain/trends/trend';
 import type { ConcentrationUnit } from '@/domain/units';
 import { createI18n } from '@/locales/createI18n';
@@ -29,19 +30,19 @@ export function makeExamplePressures() {
 
 interface TrendOptions extends Partial<TrendFilter> {
   member?: Member;
-  previousReadings?: Reading[];
+  previousAverages?: FieldAverages;
   latestHba1c?: ReadingOf<'glucose'> | null;
 }
 
 /** By default, the 30 days up to `TODAY` of the first reading's metric. */
 export function makeTrend(
   readings: Reading[],
-  { member = makeMember(), previousReadings = [], latestHba1c = null, ...filter }: TrendOptions = {},
+  { member = makeMember(), previousAverages = {}, latestHba1c = null, ...filter }: TrendOptions = {},
 ) {
   return buildTrend(
     member,
     { kind: readings[0]?.kind ?? 'bp', glucoseType: null, range: getTrailingRange(TODAY, 30), ...filter },
-    { readings, previousReadings, latestHba1c },
+    { readings, previousAverages, latestHba1c },
   );
 }
 

@@ -57,7 +57,7 @@ export function calculateFieldStatistics(readings: Reading[], field: SeriesField
 export function buildSeries(
   field: SeriesField,
   readings: Reading[],
-  previousReadings: Reading[],
+  previousAverage: number | null,
   referenceValues: number[],
 ): Series | null {
   const points: SeriesPoint[] = [];
@@ -67,6 +67,6 @@ export function buildSeries(
   }
   const statistics = calculateStatistics(points.map(({ value }) => value));
   if (statistics === null) return null;
-  const previousAverage = calculateFieldStatistics(previousReadings, field)?.average ?? null;
+
   return { field, points: downsamplePoints(points), statistics, previousAverage, referenceValues };
 }

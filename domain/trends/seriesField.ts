@@ -8,6 +8,9 @@ export type BodyField = (typeof BODY_FIELDS)[number];
 /** A value that is plotted as one line. HbA1c is a field of its own, so it never joins a glucose line. */
 export type SeriesField = 'systolic' | 'diastolic' | 'pulse' | 'glucose' | 'hba1c' | LipidField | BodyField;
 
+/** In storage units. A field without a value is `null` or absent. */
+export type FieldAverages = Partial<Record<SeriesField, number | null>>;
+
 export const SERIES_FIELDS_BY_KIND: Record<ReadingKind, readonly SeriesField[]> = {
   bp: ['systolic', 'diastolic', 'pulse'],
   glucose: ['glucose', 'hba1c'],

@@ -7,7 +7,7 @@ import { type DayRange, getLocalDay, getWallTime } from '../time';
 import { type GlucoseSummary, summarizeGlucose } from './glucoseSummary';
 import { type PressureSummary, summarizePressure } from './pressureSummary';
 import { buildSeries, listReferenceValues, type Series } from './series';
-import { SERIES_FIELDS_BY_KIND } from './seriesField';
+import { type FieldAverages, SERIES_FIELDS_BY_KIND } from './seriesField';
 
 export interface TrendFilter {
   kind: ReadingKind;
@@ -16,10 +16,11 @@ export interface TrendFilter {
   range: DayRange;
 }
 
-/** The stored readings of the filter's metric, of every glucose type. */
 export interface TrendSource {
+  /** The metric's readings in the range, of every glucose type. */
   readings: Reading[];
-  previousReadings: Reading[];
+  /** Of the readings that the filter matches in the previous period. */
+  previousAverages: FieldAverages;
   latestHba1c: ReadingOf<'glucose'> | null;
 }
 
@@ -76,7 +77,7 @@ export function buildTrend(member: Member, filter: TrendFilter, source: TrendSou
   const isSelected = (reading: Reading): boolean => matchesGlucoseType(reading, glucoseType);
   // Storage orders a day by instant, which differs from the clock's order after a change of time zone.
   const readings = source.readings.filter(isSelected).sort((a, b) => getWallTime(a) - getWallTime(b));
-  const previousReadings = source.previousReadings.filter(isSelected);
+
   const childReadingCount = countChildReadings(readings, member);
   const usesAdultLimits = childReadingCount === 0;
   return {
@@ -85,7 +86,7 @@ export function buildTrend(member: Member, filter: TrendFilter, source: TrendSou
     childReadingCount,
     series: SERIES_FIELDS_BY_KIND[kind].flatMap((field) => {
       const referenceValues = usesAdultLimits ? listReferenceValues(field, glucoseType) : [];
-      return buildSeries(field, readings, previousReadings, referenceValues) ?? [];
+      return buildSeries(field, readings, source.previousAverages[field] ?? null, referenceValues) ?? [];
     }),
     statusShares: calculateStatusShares(readings.slice(childReadingCount), filter),
     pressure: kind === 'bp' ? summarizePressure(readings, usesAdultLimits) : null,

@@ -102,7 +102,7 @@ for (const language of ['en', 'zh-Hans', 'zh-Hant'] as const) {
       const kindReadings = readings.filter((reading) => reading.memberId === id && reading.kind === kind);
       return makeTrend(
         kindReadings.filter((reading) => getLocalDay(reading) >= range.firstDay),
-        { range, previousReadings: kindReadings.filter((reading) => getLocalDay(reading) < range.firstDay) },
+        { range },
       );
     });
 
