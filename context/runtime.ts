@@ -38,7 +38,8 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation that no screen observes is polled every gcTime, so zero would be a busy loop.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
   });
 }
