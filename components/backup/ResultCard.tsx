@@ -26,7 +26,8 @@ export function ResultCard({ title, message, counts }: ResultCardProps): ReactNo
   return (
     <CardEntry index={0}>
       <GradientCard style={styles.card}>
-        <View aria-live="polite" style={styles.header}>
+        {/* Focusable, so that a keyboard can scroll a screen that has no control in its content. */}
+        <View aria-live="polite" tabIndex={0} style={styles.header}>
           {!isShort && !isCompact && (
             <View style={[styles.circle, { backgroundColor: palette.primaryContainer }]}>
               <AppIcon name="shield-checkmark" size={48} color={palette.accent} />

@@ -87,8 +87,9 @@ test('check 11: a backup returns every record after a reinstall, and a wrong pas
   await expect(getMemberPhoto(page)).toHaveAttribute('src', photoUrl!);
   await openTab(page, 'History');
   await expect(getButton(page, /135\/82.*High-normal/)).toBeVisible();
-  await getButton(page, /switch member$/).click();
-  await page.getByRole('dialog').getByRole('radio', { name: /^Ana/ }).click();
+  await openTab(page, 'Home');
+  await page.getByRole('radio', { name: 'Ana' }).click();
+  await openTab(page, 'History');
   await expect(getButton(page, /118\/76.*Ideal/)).toBeVisible();
   await openTab(page, 'Settings');
   await expect(getButton(page, /^Units mmol/)).toBeVisible();
