@@ -1,4 +1,4 @@
-export type BackupFailure =
+type BackupFailure =
   | 'notABackup'
   | 'newerVersion'
   | 'tooLarge'

@@ -6,7 +6,7 @@ import type { RandomService } from '@/services/RandomService';
 import { throwIfCancelled, yieldToEventLoop } from './cancellation';
 import { normalizePassphrase } from './passphrase';
 
-export const SALT_BYTE_COUNT = 16;
+const SALT_BYTE_COUNT = 16;
 const KEY_BYTE_COUNT = 32;
 const TIME_SLICE_MS = 50;
 
@@ -26,7 +26,7 @@ export interface BackupKey {
   bytes: Uint8Array;
 }
 
-export interface DerivationOptions {
+interface DerivationOptions {
   signal?: AbortSignal;
   /** Receives each whole percentage once, ending with 100. */
   onProgress?: (percent: number) => void;

@@ -25,7 +25,7 @@ const headSchema = z.object({
 });
 
 /** Everything in a backup but its readings. */
-export type DocumentHead = z.infer<typeof headSchema>;
+type DocumentHead = z.infer<typeof headSchema>;
 
 export interface BackupDocument extends DocumentHead {
   readings: Reading[];
@@ -49,7 +49,7 @@ export function countRecords(records: Record<keyof RecordCounts, { readonly leng
 }
 
 /** Validates a reading, and derives its `status` and `bmi` again. */
-export function parseReading(value: unknown): Reading {
+function parseReading(value: unknown): Reading {
   return buildReading(readingDetailsSchema.parse(value), measurementSchema.parse(value));
 }
 
