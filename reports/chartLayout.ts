@@ -29,7 +29,7 @@ export interface ChartLayout extends PlotArea {
   lines: { field: SeriesField; points: ChartPoint[]; hasMarkers: boolean }[];
   references: { field: SeriesField; y: number; label: string; labelY: number }[];
   valueTicks: { y: number; label: string }[];
-  dayTicks: { x: number; label: string }[];
+  dayTicks: { x: number; label: string; labelX: number }[];
 }
 
 const MIN_MARKER_SPACING = 7;
@@ -37,7 +37,9 @@ const MAX_DAY_TICK_COUNT = 7;
 /** From this length, a range can hold the same day and month twice. */
 const YEAR_LABEL_MIN_DAY_COUNT = 366;
 /** The room for one date label, in multiples of the font size. */
-const DAY_LABEL_WIDTH_EM = { axis: 5.4, full: 8.5 };
+const DAY_LABEL_WIDTH_EM = { axis: 5.4, full: 7.4 };
+/** Keeps the outer labels, when they have a year, within the margins beside the area. */
+const DAY_LABEL_INSET_EM = { axis: 0, full: 1.5 };
 
 /** Positions `series` in `area`, each point at its true time. The screen and the PDF both draw the result. */
 export function buildChartLayout(
@@ -74,6 +76,7 @@ export function buildChartLayout(
   const decimalCount = axis.ticks.every(Number.isInteger) ? 0 : 1;
   const dayStyle = dayCount >= YEAR_LABEL_MIN_DAY_COUNT ? 'full' : 'axis';
   const dayLabelWidth = area.fontSize * DAY_LABEL_WIDTH_EM[dayStyle];
+  const dayLabelInset = area.fontSize * DAY_LABEL_INSET_EM[dayStyle];
   const maxDayTickCount = clamp(Math.floor(area.width / dayLabelWidth), 2, MAX_DAY_TICK_COUNT);
 
   return {
@@ -92,6 +95,7 @@ export function buildChartLayout(
     // A day's label stands at its noon.
     dayTicks: listDayTicks(range, maxDayTickCount).map((day) => ({
       x: getX(day + 0.5),
+      labelX: clamp(getX(day + 0.5), dayLabelInset, area.width - dayLabelInset),
       label: dates.formatDay(day, dayStyle),
     })),
   };

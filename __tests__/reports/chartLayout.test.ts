@@ -64,7 +64,7 @@ it('labels the lipid references in mmol/L so that they agree with the flags', ()
 it.each([
   [1, ['11 Jan']],
   [7, ['5 Jan', '7 Jan', '9 Jan', '11 Jan']],
-  [731, ['11 Jan 2025', '11 Jan 2027']],
+  [731, ['11 Jan 2025', '11 Jan 2026', '11 Jan 2027']],
 ])('labels a range of %i days with %j', (dayCount, expected) => {
   expect(buildLayout([makePressure()], CONTEXT, dayCount).dayTicks.map(({ label }) => label)).toEqual(
     expected,

@@ -34,9 +34,16 @@ export function ChangeCard({ rows, dayCount }: ChangeCardProps): ReactNode {
   const figures = rows.flatMap(({ field, label, unit, comparison }): Figure[] => {
     if (comparison === null) return [];
     const { change, previousAverage } = comparison;
-    const detail = t('trends.change.previousAverage', { average: previousAverage, unit });
+    const detail = t('trends.change.previousAverage', { average: previousAverage });
     return [
-      { icon: getChangeIcon(change), color: getLineColor(field, palette), label, value: change, detail },
+      {
+        icon: getChangeIcon(change),
+        color: getLineColor(field, palette),
+        label,
+        value: change,
+        unit,
+        detail,
+      },
     ];
   });
   if (figures.length > 0) return <FigureCard title={title} figures={figures} />;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ValueWithUnit } from '@/components/readings/ValueWithUnit';
 import { AppText } from '@/components/ui/AppText';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,6 +15,7 @@ export interface Figure {
   color: string;
   label: string;
   value: string;
+  unit?: string;
   detail: string;
 }
 
@@ -29,12 +31,12 @@ export function FigureCard({ title, figures }: FigureCardProps): ReactNode {
     <GradientCard style={styles.card}>
       {title !== undefined && <SectionLabel>{title}</SectionLabel>}
       <View style={styles.figures}>
-        {figures.map(({ icon, color, label, value, detail }) => (
+        {figures.map(({ icon, color, label, value, unit, detail }) => (
           <View
             key={label}
             accessible
             role="group"
-            aria-label={`${label}, ${value}, ${detail}`}
+            aria-label={[label, unit === undefined ? value : `${value} ${unit}`, detail].join(', ')}
             style={[styles.figure, { width: isCompact ? '100%' : '50%' }]}
           >
             <IconTile icon={icon} color={color} />
@@ -42,9 +44,7 @@ export function FigureCard({ title, figures }: FigureCardProps): ReactNode {
               <AppText variant="caption" isSecondary>
                 {label}
               </AppText>
-              <AppText variant="numberSmall" numberOfLines={1}>
-                {value}
-              </AppText>
+              <ValueWithUnit variant="numberSmall" value={value} unit={unit} />
               <AppText variant="caption" isSecondary>
                 {detail}
               </AppText>
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.card },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.card },
   figure: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingRight: SPACING.xs },
 });

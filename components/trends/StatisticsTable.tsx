@@ -1,40 +1,57 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/constants/tokens';
+import { clamp } from '@/domain/numbers';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useLayout } from '@/hooks/useLayout';
 import { useReportContext } from '@/hooks/useReportContext';
 import { describeStatisticsRow, STATISTIC_NAMES, type StatisticsRow } from '@/reports/trendText';
 
-function Cell({ text, isHeader = false }: { text: string; isHeader?: boolean }): ReactNode {
+const LABEL_WIDTH = 90;
+/** Holds `140/100` at the default text size. */
+const CELL_WIDTH = 72;
+
+interface CellsProps {
+  texts: string[];
+  width: number;
+  isHeader?: boolean;
+}
+
+function Cells({ texts, width, isHeader = false }: CellsProps): ReactNode {
   return (
-    <AppText
-      variant={isHeader ? 'caption' : 'bodyStrong'}
-      isSecondary={isHeader}
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      style={styles.cell}
-    >
-      {text}
-    </AppText>
+    <View style={[styles.cells, { width }]}>
+      {texts.map((text, index) => (
+        <AppText
+          key={index}
+          variant={isHeader ? 'caption' : 'bodyStrong'}
+          isSecondary={isHeader}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.cell}
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
-/** The average, maximum and minimum of several values. With large text each label gets its own line. */
+/** The average, maximum and minimum of several values. Where they need the width, each label moves above. */
 export function StatisticsTable({ rows }: { rows: StatisticsRow[] }): ReactNode {
   const { palette } = useAppTheme();
-  const { isCompact } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const context = useReportContext();
-  const labelStyle = isCompact ? styles.fullWidthLabel : styles.label;
+  const cellsWidth = STATISTIC_NAMES.length * CELL_WIDTH * clamp(fontScale, 1, MAX_CONTROL_FONT_SCALE);
   return (
     <View>
       <View aria-hidden style={styles.row}>
-        {!isCompact && <View style={styles.label} />}
-        {STATISTIC_NAMES.map((name) => (
-          <Cell key={name} isHeader text={context.t(`trends.statistics.${name}`)} />
-        ))}
+        <View style={styles.label} />
+        <Cells
+          isHeader
+          width={cellsWidth}
+          texts={STATISTIC_NAMES.map((name) => context.t(`trends.statistics.${name}`))}
+        />
       </View>
       {rows.map((row) => (
         <View
@@ -44,15 +61,13 @@ export function StatisticsTable({ rows }: { rows: StatisticsRow[] }): ReactNode 
           aria-label={describeStatisticsRow(row, context)}
           style={[styles.row, styles.bodyRow, { borderTopColor: palette.outline }]}
         >
-          <View style={[styles.labelTexts, labelStyle]}>
+          <View style={styles.label}>
             <AppText variant="captionStrong">{row.label}</AppText>
             <AppText variant="caption" isSecondary>
               {row.unit}
             </AppText>
           </View>
-          {STATISTIC_NAMES.map((name) => (
-            <Cell key={name} text={row[name]} />
-          ))}
+          <Cells width={cellsWidth} texts={STATISTIC_NAMES.map((name) => row[name])} />
         </View>
       ))}
     </View>
@@ -60,10 +75,21 @@ export function StatisticsTable({ rows }: { rows: StatisticsRow[] }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 6,
+  },
   bodyRow: { paddingTop: 6, borderTopWidth: 1 },
-  labelTexts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-  label: { width: '32%' },
-  fullWidthLabel: { width: '100%' },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexBasis: LABEL_WIDTH,
+    columnGap: SPACING.xs,
+  },
+  cells: { flexDirection: 'row', maxWidth: '100%' },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

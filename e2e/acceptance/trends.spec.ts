@@ -81,18 +81,18 @@ test.describe('with the demo family', () => {
   test('a tap on the chart shows the time and values of a reading', async ({ page }) => {
     const { x, y } = await findChartEnd(page);
     await page.touchscreen.tap(x, y);
-    await expect(getChart(page)).toContainText('Today 07:30129/82 mmHg');
+    await expect(getChart(page)).toContainText(/Today 07:30129Systolic82Diastolic\d+Pulse/);
   });
 
   test('a sideways drag on the chart moves to an earlier reading', async ({ page }) => {
     await dragFinger(page, await findChartEnd(page), { x: -200, y: 0 });
-    await expect(getChart(page)).toContainText(/Dec 2026 \d\d:\d\d.*mmHg/);
+    await expect(getChart(page)).toContainText(/Dec 2026 \d\d:\d\d.*Systolic/);
   });
 
   test('a vertical drag on the chart scrolls the screen', async ({ page }) => {
     await dragFinger(page, await findChartEnd(page), { x: 0, y: -200 });
     await expect(page.getByRole('heading', { name: 'Trends' })).not.toBeInViewport();
-    await expect(getChart(page)).not.toContainText('mmHg');
+    await expect(getChart(page)).not.toContainText('Systolic');
   });
 
   test('a value that equals a reference lies on its line', async ({ page }) => {
@@ -107,6 +107,13 @@ test.describe('with the demo family', () => {
     const pointY = await getChart(page).locator('circle').first().evaluate(getCenterY);
     const referenceY = await getChart(page).locator('line[stroke-dasharray]').first().evaluate(getCenterY);
     expect(pointY).toBeCloseTo(referenceY, 0);
+  });
+
+  test('the draw animation ends with the last point in view', async ({ page }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await page.reload();
+    await page.getByRole('radio', { name: '7 days' }).click();
+    await expect(getChart(page).locator('circle').last()).toBeInViewport({ ratio: 0.9 });
   });
 
   test('the image export is a PNG', async ({ page }) => {

@@ -16,6 +16,8 @@ async function selectMember({ page }: Tour, name: string) {
 }
 
 async function tapChart({ page }: Tour) {
+  // A chart that is still being replaced would lose the selection.
+  await page.waitForTimeout(500);
   const chart = page.getByRole('img').filter({ has: page.locator('circle') });
   await chart.click();
 }

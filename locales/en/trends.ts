@@ -22,8 +22,8 @@ export const trends = {
   change: {
     title_one: 'Change from the day before',
     title_other: 'Change from the {{count}} days before',
-    previousAverage: 'Was {{average}} {{unit}}',
-    unavailable: 'There are no readings from then to compare with.',
+    previousAverage: 'Was {{average}}',
+    unavailable: 'No readings from then to compare.',
   },
   shares: 'Readings by level',
   dayParts: {
@@ -32,7 +32,7 @@ export const trends = {
   },
   homeLimit: {
     title: 'The average reaches {{limit}}, the usual limit for home readings.',
-    message: 'Please show this report to a doctor.',
+    message: 'Please show these readings to a doctor.',
   },
   byType: 'Average by type',
   lows: 'Low readings',

@@ -24,7 +24,7 @@ export const trends: typeof en.trends = {
   change: {
     title_one: '与前 {{count}} 天相比',
     title_other: '与前 {{count}} 天相比',
-    previousAverage: '之前 {{average}} {{unit}}',
+    previousAverage: '之前 {{average}}',
     unavailable: '那段时间没有记录，无法比较。',
   },
   shares: '各等级占比',
@@ -34,7 +34,7 @@ export const trends: typeof en.trends = {
   },
   homeLimit: {
     title: '平均值已达到家庭血压的常用上限 {{limit}}。',
-    message: '请把这份报告给医生看看。',
+    message: '请把这些记录给医生看看。',
   },
   byType: '各类型平均值',
   lows: '低血糖次数',

@@ -24,7 +24,7 @@ export const trends: typeof en.trends = {
   change: {
     title_one: '與前 {{count}} 天相比',
     title_other: '與前 {{count}} 天相比',
-    previousAverage: '之前 {{average}} {{unit}}',
+    previousAverage: '之前 {{average}}',
     unavailable: '那段時間沒有紀錄，無法比較。',
   },
   shares: '各等級占比',
@@ -34,7 +34,7 @@ export const trends: typeof en.trends = {
   },
   homeLimit: {
     title: '平均值已達到居家血壓的常用上限 {{limit}}。',
-    message: '請把這份報告給醫師看看。',
+    message: '請把這些紀錄給醫師看看。',
   },
   byType: '各類型平均值',
   lows: '低血糖次數',

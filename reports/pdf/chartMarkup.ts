@@ -68,8 +68,8 @@ function renderAxes({ width, height, valueTicks, dayTicks, references }: ChartLa
     ({ y, label }) => markup`<path stroke="#ddd" d="M0 ${y}H${width}"/>
       <text x="-6" y="${y + 3.5}" text-anchor="end">${label}</text>`,
   )}${dayTicks.map(
-    ({ x, label }) => markup`<path stroke="#999" d="M${x} ${height}v4"/>
-      <text x="${x}" y="${height + 16}" text-anchor="middle">${label}</text>`,
+    ({ x, label, labelX }) => markup`<path stroke="#999" d="M${x} ${height}v4"/>
+      <text x="${labelX}" y="${height + 16}" text-anchor="middle">${label}</text>`,
   )}${references.map(
     ({
       field,

@@ -1,6 +1,7 @@
 import { calculateAge } from '@/domain/age';
+import type { GlucoseType } from '@/domain/measurement';
 import type { Member } from '@/domain/member';
-import { BMI_LIMITS, PRESSURE_LIMITS } from '@/domain/status';
+import { BMI_LIMITS, GLUCOSE_LIMITS, PRESSURE_LIMITS } from '@/domain/status';
 import { getLocalDay } from '@/domain/time';
 import { HOME_PRESSURE_LIMIT } from '@/domain/trends/pressureSummary';
 import type { Trend } from '@/domain/trends/trend';
@@ -25,7 +26,7 @@ import { estimateLowListHeight, renderGlucoseTypes, renderLows } from './glucose
 import { renderKeyFigures } from './keyFigures';
 import { type Markup, markup } from './markup';
 
-const PLOT_HEIGHTS = { bp: 360, glucose: 290, lipid: 360, body: 100 };
+const PLOT_HEIGHTS = { bp: 360, glucose: 275, lipid: 360, body: 100 };
 const STATISTIC_COLUMNS = ['average', 'maximum', 'minimum', 'latest'] as const;
 
 function renderTitle(member: Member, trend: Trend, context: ReportContext): Markup {
@@ -47,10 +48,12 @@ function renderTitle(member: Member, trend: Trend, context: ReportContext): Mark
     <p><b>${describeRange(trend.range, context)}</b></p><p>${coverage}</p></div></header>`;
 }
 
-function renderCharts({ kind, series, range, glucose }: Trend, context: ReportContext): Markup[] {
+function renderCharts({ kind, series, range, glucose }: Trend, context: ReportContext): Markup {
   const plotHeight = PLOT_HEIGHTS[kind] - (glucose === null ? 0 : estimateLowListHeight(glucose));
   const groups = kind === 'body' ? series.map((oneSeries) => [oneSeries]) : [series];
-  return groups.map((group) => renderChart(group, range, plotHeight, context));
+  const isDownsampled = series.some(({ points, statistics }) => points.length < statistics.count);
+  return markup`${groups.map((group) => renderChart(group, range, plotHeight, context))}
+    ${isDownsampled && markup`<p class="muted">${context.t('reports.downsampled')}</p>`}`;
 }
 
 function renderStatistics({ series, range }: Trend, context: ReportContext): Markup {
@@ -81,6 +84,18 @@ function listReferenceTexts({ kind, series, glucoseType }: Trend, context: Repor
   if (kind === 'body') {
     const limit = formatReferenceValue(BMI_LIMITS.overweight, 'bmi', units);
     return [...chartTexts, t('trends.limits.from', { label: t('readings.statuses.obese'), limit })];
+  }
+  if (kind === 'glucose' && glucoseType === null) {
+    const describeHighLimit = (label: string, type: GlucoseType): string =>
+      t('trends.limits.from', {
+        label,
+        limit: formatReferenceValue(GLUCOSE_LIMITS[type].elevated, 'glucose', units),
+      });
+    return [
+      ...chartTexts,
+      describeHighLimit(t('reports.highFasting'), 'fasting'),
+      describeHighLimit(t('reports.highAfterMeal'), 'postMeal2h'),
+    ];
   }
   if (kind !== 'bp') return chartTexts;
   return [

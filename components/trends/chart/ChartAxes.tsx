@@ -67,13 +67,13 @@ export function ChartAxes({ layout }: { layout: ChartLayout }): ReactNode {
           style={{ left: width + LABEL_GAP, width: fontSize * 3, color: palette.text, fontWeight: '600' }}
         />
       ))}
-      {dayTicks.map(({ x, label }) => (
+      {dayTicks.map(({ x, label, labelX }) => (
         <AxisLabel
           key={x}
           label={label}
           fontSize={fontSize}
           y={height + fontSize * 1.4}
-          style={{ left: x - LABEL_WIDTH / 2, textAlign: 'center' }}
+          style={{ left: labelX - LABEL_WIDTH / 2, textAlign: 'center' }}
         />
       ))}
     </>
