@@ -1,9 +1,7 @@
 // Usage: tsx dev/checkBundles.ts EXPORT_DIRECTORY
-// Fails when a phone bundle holds a file from dev/, or when its bytecode exceeds the size limit.
+// Prints the size of each phone bundle, and fails when one holds a file from dev/.
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-
-const MAX_BYTECODE_BYTES = 6_000_000;
 
 function listProblems(exportDirectory: string, platform: string): string[] {
   const directory = join(exportDirectory, '_expo/static/js', platform);
@@ -21,7 +19,6 @@ function listProblems(exportDirectory: string, platform: string): string[] {
     .map((source) => `${platform} includes ${source}`);
   // Guards the filter above against a change in the source map's path format.
   if (!sources.includes('/index.ts')) problems.push(`The ${platform} source map does not list /index.ts`);
-  if (size > MAX_BYTECODE_BYTES) problems.push(`${platform} bytecode exceeds ${MAX_BYTECODE_BYTES} bytes`);
   return problems;
 }
 

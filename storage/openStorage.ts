@@ -11,6 +11,8 @@ import { createStorage, type Storage } from './storage';
 import { StorageOpenError } from './StorageOpenError';
 
 const KEY_BYTE_COUNT = 32;
+/** Every cache miss decrypts a page, and the default of 2 MB nearly doubles the time of a large restore. */
+const PAGE_CACHE_KIB = 16_000;
 
 export interface StorageServices {
   database: DatabaseService;
@@ -43,6 +45,7 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
   try {
     await verifyKey(connection);
     await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await migrateDatabase(connection, MIGRATIONS);
   } catch (error) {
     await connection.closeAsync();

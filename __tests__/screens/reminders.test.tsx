@@ -6,11 +6,6 @@ import { confirmPicker, enterText, flushUpdates, press, renderApp } from '../sup
 
 const url = '/reminders';
 
-async function toggleSwitch(name: string | RegExp, value: boolean) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
-  await flushUpdates();
-}
-
 describe('the form', () => {
   it('check 9: fires a weekly reminder for Monday 08:00 at the set time', async () => {
     const { services } = await renderApp({ url, now: Date.parse('2027-01-10T23:00Z') });
@@ -141,7 +136,7 @@ describe('the list', () => {
 
   it('cancels the trigger of a reminder that is turned off', async () => {
     const { services } = await renderApp({ url, reminders });
-    await toggleSwitch(/^Morning tablets/, false);
+    await press(/^Morning tablets/, 'switch');
     expect(await services.notifications.listPending()).toEqual([]);
   });
 

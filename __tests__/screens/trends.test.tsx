@@ -162,7 +162,7 @@ describe('the export sheet', () => {
   it('leaves notes out of the PDF on request', async () => {
     const { print } = await openExportSheet();
     await press('All metrics');
-    fireEvent(screen.getByLabelText('Include notes'), 'valueChange', false);
+    await press('Include notes', 'switch');
     await press('Share PDF');
     expect(print.printToFile.mock.lastCall?.[0]).not.toContain('After tea');
   });

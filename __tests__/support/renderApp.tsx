@@ -52,7 +52,7 @@ export async function renderApp({
   return { runtime, services, storage, getPathname, unmount };
 }
 
-export async function press(name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') {
+export async function press(name: string | RegExp, role: 'button' | 'radio' | 'switch' | 'tab' = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushUpdates();
 }

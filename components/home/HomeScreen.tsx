@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectedMemberChip } from '@/components/members/MemberChip';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { DeliveryBanner } from '@/components/reminders/DeliveryNotices';
 import { CardEntry } from '@/components/ui/CardEntry';
 import { Columns } from '@/components/ui/Columns';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -46,6 +47,7 @@ function HomeCards({ summary }: { summary: HomeSummary }): ReactNode {
   return (
     <>
       <HomeNotices readings={summary.noticeCandidates} />
+      <DeliveryBanner isCriticalOnly />
       {isTablet && summary.recentReadings.length > 0 ? (
         <Columns
           first={

@@ -14,8 +14,13 @@ import { useCurrentMinute } from '@/hooks/useClock';
 import { useNotificationSettings } from '@/hooks/useNotificationSettings';
 import { useReminderRecords } from '@/hooks/useReminderRecords';
 
+interface DeliveryBannerProps {
+  /** Leaves out the causes that only delay a reminder. */
+  isCriticalOnly?: boolean;
+}
+
 /** Shows the most serious reason why reminders may not ring on time, while any reminder is due to ring. */
-export function DeliveryBanner(): ReactNode {
+export function DeliveryBanner({ isCriticalOnly = false }: DeliveryBannerProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { access, hasSchedulingFailed } = useStore(runtime.notificationStore);
@@ -48,7 +53,7 @@ export function DeliveryBanner(): ReactNode {
     },
     {
       name: 'exactAlarms',
-      isPresent: access?.hasExactAlarms === false,
+      isPresent: !isCriticalOnly && access?.hasExactAlarms === false,
       tone: 'caution',
       icon: 'time',
       action: { label: t('common.openSettings'), onPress: openAlarmSettings },
