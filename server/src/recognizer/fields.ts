@@ -36,9 +36,9 @@ export function hasOneDirection(fields: Fields): boolean {
   return angles.every((angle) => Math.cos(angle - angles[0]) >= Math.cos(MAXIMUM_ANGLE_DIFFERENCE));
 }
 
-/** Returns whether the main numbers were read confidently, whether or not they form a valid reading. */
-export function isLegible({ glucose, systolic, diastolic }: Fields): boolean {
-  return isConfident(glucose) || (isConfident(systolic) && isConfident(diastolic));
+/** Returns whether a main number was read confidently, whether or not it is part of a valid reading. */
+export function hasLegibleNumber({ glucose, systolic, diastolic }: Fields): boolean {
+  return [glucose, systolic, diastolic].some(isConfident);
 }
 
 /** Returns whether two passes confidently read different texts for the same label. */

@@ -3,7 +3,7 @@ import type { Photo } from './photo.js';
 import type { CaptionScores } from './spotter.js';
 
 const MINIMUM_UNIT_CONFIDENCE = 0.6;
-const MAXIMUM_ANALYTE_SCORE = 0.7;
+const MAXIMUM_ANALYTE_SCORE = 0.6;
 const MAXIMUM_INSTRUMENT_SCORE = 0.5;
 const LEGIBLE_MILLIMOLAR_SCORE = 0.8;
 

@@ -17,6 +17,8 @@ export async function loadNetwork(fileName: string, threadCount: number): Promis
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const model = await readFile(new URL(fileName, MODEL_DIRECTORY));
   const session = await InferenceSession.create(model, {
+    // Input shapes vary, so planning memory per shape uses more of it and saves no time.
+    enableMemPattern: false,
     intraOpNumThreads: threadCount,
     // Without this setting, an idle session's worker threads spin and compete with the running session.
     extra: { session: { force_spinning_stop: '1' } },

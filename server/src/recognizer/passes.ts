@@ -1,5 +1,5 @@
 import { computeZoomView, type Display, groupDisplay } from './display.js';
-import { type Fields, hasContradiction, hasOneDirection, isLegible } from './fields.js';
+import { type Fields, hasContradiction, hasOneDirection, hasLegibleNumber } from './fields.js';
 import { formatGlucoseLines, isGlucoseConfirmed } from './glucose.js';
 import { locateObjects } from './locator.js';
 import type { Network } from './network.js';
@@ -91,8 +91,8 @@ export async function readPhoto(networks: Networks, photo: Photo): Promise<strin
     if (recognition.lines.length > 0) {
       return (await isConfirmed(networks.spotter, photo, recognition)) ? recognition.lines : [];
     }
-    // A legible display that fails validation is final: more attempts would only add chances of a wrong value.
-    if (isLegible(recognition.fields)) break;
+    // The display was found, so another overview would only add a chance of a wrong value.
+    if (hasLegibleNumber(recognition.fields)) break;
   }
   return [];
 }

@@ -1,9 +1,12 @@
-import { type Fields, isValidField } from './fields.js';
+import { type Field, type Fields, isValidField } from './fields.js';
 import { mapToRegion, type Photo, type Region } from './photo.js';
+import { isValidValue } from './quantities.js';
 import type { CaptionScores } from './spotter.js';
 import { canBePartialDisplay } from './truncation.js';
 
 const MAXIMUM_INSTRUMENT_SCORE = 0.9;
+const THIRD_ROW_SCORE = 0.25;
+const THIRD_ROW_CONFIDENCE = 0.9;
 
 /** Returns whether `second` is on a line below `first`, or to its right on the same line. */
 function isInReadingOrder(first: Region, second: Region): boolean {
@@ -11,12 +14,19 @@ function isInReadingOrder(first: Region, second: Region): boolean {
   return down > first.height / 2 || (down > -first.height / 2 && across > 0);
 }
 
-/** Returns the reply lines. An invalid pulse omits its line; any other failed check omits all lines. */
+/** Returns whether the third row clearly shows something that no monitor puts there, such as 401 or 3.00. */
+function isOtherQuantity({ score, confidence, text }: Field): boolean {
+  const isClear = score >= THIRD_ROW_SCORE && confidence >= THIRD_ROW_CONFIDENCE;
+  return isClear && text.length >= 3 && !isValidValue(text, 'pulse');
+}
+
+/** Returns the reply lines. An unreadable pulse omits its line; any other failed check omits all lines. */
 export function formatPressureLines(photo: Photo, { systolic, diastolic, pulse }: Fields): string[] {
   if (!isValidField(photo, systolic, 'systolic') || !isValidField(photo, diastolic, 'diastolic')) return [];
   if (Number(systolic.text) <= Number(diastolic.text) || !isInReadingOrder(systolic, diastolic)) return [];
   const lines = [`SYS ${systolic.text}`, `DIA ${diastolic.text}`];
   if (isValidField(photo, pulse, 'pulse')) return [...lines, `PUL ${pulse.text}`];
+  if (pulse && isOtherQuantity(pulse)) return [];
   return canBePartialDisplay(photo, systolic, diastolic) ? [] : lines;
 }
 

@@ -15,6 +15,14 @@ interface Scanline {
   length: number;
 }
 
+/** A square grid of photo pixels. */
+interface TapGrid {
+  /** The distance from the first to the last pixel along one axis. */
+  span: number;
+  /** The position of each pixel in `Photo.pixels`, relative to the top left one. */
+  byteOffsets: Int32Array;
+}
+
 function interpolateScanline({ pixels, width, height }: Photo, line: Scanline, output: Float32Array): void {
   const { startX, startY, stepX, stepY, start, length } = line;
   const planeSize = (output.length / 3) | 0;
@@ -40,32 +48,32 @@ function interpolateScanline({ pixels, width, height }: Photo, line: Scanline, o
   }
 }
 
-/** Averages, for each sample, the square grid of pixels at `tapOffsets` along both axes. */
+/** Averages, for each sample, the pixels of `grid` centred on it. Near the photo's edge, the grid shifts inwards. */
 function averageScanline(
   { pixels, width, height }: Photo,
   line: Scanline,
   output: Float32Array,
-  tapOffsets: Float64Array,
+  { span, byteOffsets }: TapGrid,
 ): void {
   const { startX, startY, stepX, stepY, start, length } = line;
   const planeSize = (output.length / 3) | 0;
-  const tapCount = tapOffsets.length;
-  const factor = 1 / (255 * tapCount * tapCount);
+  const tapCount = byteOffsets.length;
+  const factor = 1 / (255 * tapCount);
   for (let column = 0; column < length; column++) {
     const x = startX + column * stepX;
     const y = startY + column * stepY;
     if (x < 0 || y < 0 || x >= width || y >= height) continue;
+    const left = Math.max(0, Math.min(width - 1 - span, (x - span / 2) | 0));
+    const top = Math.max(0, Math.min(height - 1 - span, (y - span / 2) | 0));
+    const corner = 3 * (top * width + left);
     let red = 0;
     let green = 0;
     let blue = 0;
-    for (let tapY = 0; tapY < tapCount; tapY++) {
-      const rowStart = Math.min(height - 1, Math.max(0, (y + tapOffsets[tapY]) | 0)) * width;
-      for (let tapX = 0; tapX < tapCount; tapX++) {
-        const source = 3 * (rowStart + Math.min(width - 1, Math.max(0, (x + tapOffsets[tapX]) | 0)));
-        red += pixels[source];
-        green += pixels[source + 1];
-        blue += pixels[source + 2];
-      }
+    for (let tap = 0; tap < tapCount; tap++) {
+      const source = corner + byteOffsets[tap];
+      red += pixels[source];
+      green += pixels[source + 1];
+      blue += pixels[source + 2];
     }
     output[start + column] = red * factor;
     output[planeSize + start + column] = green * factor;
@@ -73,16 +81,23 @@ function averageScanline(
   }
 }
 
+/** Returns the grid that covers one output pixel of `scale` photo pixels, or nothing when one tap is enough. */
+function createTapGrid(photo: Photo, scale: number): TapGrid | undefined {
+  const tapsPerAxis = Math.min(MAXIMUM_TAPS_PER_AXIS, Math.round(scale));
+  const pitch = Math.max(1, Math.round(scale / tapsPerAxis));
+  const span = (tapsPerAxis - 1) * pitch;
+  if (tapsPerAxis < 2 || span >= Math.min(photo.width, photo.height)) return undefined;
+  const offsets = Array.from({ length: tapsPerAxis }, (_, tap) => tap * pitch);
+  const byteOffsets = offsets.flatMap((y) => offsets.map((x) => 3 * (y * photo.width + x)));
+  return { span, byteOffsets: Int32Array.from(byteOffsets) };
+}
+
 /** Resamples `region` to planar RGB in [0, 1]: bilinear when magnifying, averaged when minifying. */
 export function resampleRegion(photo: Photo, region: Region, width: number, height: number): Float32Array {
   const output = new Float32Array(3 * width * height).fill(PADDING_VALUE);
   const [scaleX, scaleY] = [region.width / width, region.height / height];
   const [stepX, stepY] = [scaleX * Math.cos(region.angle), scaleX * Math.sin(region.angle)];
-  const tapCount = Math.min(MAXIMUM_TAPS_PER_AXIS, Math.round(Math.max(scaleX, scaleY)));
-  const tapOffsets = Float64Array.from(
-    { length: tapCount },
-    (_, tap) => ((tap + 0.5) / tapCount - 0.5) * Math.min(scaleX, scaleY),
-  );
+  const grid = createTapGrid(photo, Math.sqrt(scaleX * scaleY));
   for (let row = 0; row < height; row++) {
     const [startX, startY] = mapToPhoto(
       region,
@@ -90,7 +105,7 @@ export function resampleRegion(photo: Photo, region: Region, width: number, heig
       (row + 0.5 - height / 2) * scaleY,
     );
     const line = { startX, startY, stepX, stepY, start: row * width, length: width };
-    if (tapCount > 1) averageScanline(photo, line, output, tapOffsets);
+    if (grid) averageScanline(photo, line, output, grid);
     else interpolateScanline(photo, line, output);
   }
   return output;
