@@ -11,7 +11,7 @@ export interface CsvFile {
   table: CsvTable;
 }
 
-export type CsvFileState =
+type CsvFileState =
   | { status: 'none' }
   | { status: 'reading' }
   | { status: 'failed'; error: unknown }

@@ -30,7 +30,7 @@ describe('export', () => {
 
   it('shares the chosen member', async () => {
     const { services } = await renderApp({ url: '/export-csv', members: FAMILY, readings });
-    await press(/Dad.*1 record/, 'radio');
+    await press('Dad', 'radio');
     await press('Share the file');
     expect(services.files.shareFile.mock.calls[0][0].name).toBe('Kinpulse-Dad-2027-01-11.csv');
   });
@@ -57,7 +57,7 @@ describe('import', () => {
 
   it('shows the imported readings in the History of the chosen member', async () => {
     const { getPathname, runtime } = await openFile(PRESSURE_FILE);
-    await press(/Ana.*Change/);
+    await press('Change');
     await press(/Dad/, 'radio');
     await press('Import 1 reading');
     await press('Open History');

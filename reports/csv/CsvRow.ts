@@ -3,7 +3,7 @@ import type { Column } from './columns';
 import type { CsvField, NumericField } from './fields';
 import { parseQuantity } from './quantities';
 
-export type ColumnsByField = Partial<Record<CsvField, Column[]>>;
+type ColumnsByField = Partial<Record<CsvField, Column[]>>;
 
 export function groupColumns(columns: Column[]): ColumnsByField {
   const groups: ColumnsByField = {};

@@ -7,7 +7,7 @@ export interface ProgressOptions {
 }
 
 /** Lets the interface render and handle touches. */
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

@@ -42,6 +42,7 @@ const CLOCK_PATTERN = new RegExp(
 );
 const EPOCH_PATTERN = /^1\d{9}(\d{3})?$/;
 const SERIAL_PATTERN = /^[2-6]\d{4}([.,]\d+)?$/;
+const DAY_SERIAL_PATTERN = /^[2-6]\d{4}$/;
 
 /** Returns minutes east of UTC; `utc` for a time in UTC whose local offset is unknown; otherwise `null`. */
 function parseZone(text: string): number | 'utc' | null {
@@ -110,7 +111,8 @@ export function parseDateTime(
   }
 
   const clock = CLOCK_PATTERN.exec(text);
-  const day = parseDay(clock ? text.replace(clock[0], '') : text);
+  const dateText = clock ? text.replace(clock[0], '').trim() : text;
+  const day = DAY_SERIAL_PATTERN.test(dateText) ? Number(dateText) - UNIX_EPOCH_SERIAL : parseDay(dateText);
   const clockMs = clock ? getClockMs(clock) : NOON_MS;
   if (day === null || Number.isNaN(clockMs)) return null;
   return applyZone(day * millisecondsInDay + clockMs, clock?.[8] || zoneText, clock !== null);

@@ -20,7 +20,7 @@ import type { CsvField, CsvUnit } from './fields';
 
 type Cell = string | number | null;
 
-export interface ExportColumn {
+interface ExportColumn {
   title: string;
   /** The metric whose readings fill the column; `null` for every metric. */
   kind: ReadingKind | null;

@@ -32,7 +32,7 @@ export interface ImportOptions {
   heightByMemberId: Map<string, number>;
 }
 
-export interface UnitQuestion {
+interface UnitQuestion {
   column: Column;
   example: number;
   units: CsvUnit[];

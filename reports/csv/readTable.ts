@@ -11,7 +11,7 @@ const DELIMITERS = [',', ';', '\t', '|', '，'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 
-export type CsvFileFailure = 'tooLarge' | 'notUtf8' | 'noRows' | 'notATable' | 'brokenQuotes';
+type CsvFileFailure = 'tooLarge' | 'notUtf8' | 'noRows' | 'notATable' | 'brokenQuotes';
 
 export class CsvFileError extends Error {
   override name = 'CsvFileError';

@@ -11,7 +11,7 @@ import { parseDateTime, type ParsedTime } from './dateTime';
 import { DATE_FIELDS } from './fields';
 import type { RowProblem } from './rowProblem';
 
-export interface RowDetails extends ParsedTime {
+interface RowDetails extends ParsedTime {
   note: string;
 }
 

@@ -13,7 +13,7 @@ import {
 import { parseQuantity } from './quantities';
 import type { RowProblem, SkipReason } from './rowProblem';
 
-export type MeasurementResult = Measurement | RowProblem;
+type MeasurementResult = Measurement | RowProblem;
 
 /** Validates `candidate`. A problem names `field`, or else the property that failed. */
 function validateMeasurement(candidate: unknown, field?: CsvField): MeasurementResult {

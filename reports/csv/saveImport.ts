@@ -3,7 +3,7 @@ import type { Storage } from '@/storage/storage';
 
 import { processInBatches, type ProgressOptions } from './batches';
 
-export interface ImportChanges {
+interface ImportChanges {
   readings: Reading[];
   /** Saved to the profile of each member. */
   heightByMemberId: Map<string, number>;

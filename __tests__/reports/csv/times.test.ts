@@ -29,6 +29,7 @@ describe('date spellings', () => {
     '1774465500',
     '1774465500000',
     '46106.7951388889',
+    '46106 19:05',
   ])('reads %s', async (date) => {
     expect(await listImportedReadings(buildFile(date))).toMatchObject([{ localTime: '2026-03-25T19:05' }]);
   });
