@@ -5,7 +5,7 @@ import type { StatusTone } from '@/domain/status';
 export type ColorScheme = 'light' | 'dark';
 
 /** `text` reaches 4.5:1 on `fill` and on every surface. `graphic` is for shapes only. */
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
   graphic: string;

@@ -13,7 +13,7 @@ import type { Storage } from '@/storage/storage';
 import { createNotificationStore, type NotificationState } from './notificationStore';
 import { createSettingsStore } from './settingsStore';
 
-export interface ToastState {
+interface ToastState {
   toast: { message: string } | null;
 }
 

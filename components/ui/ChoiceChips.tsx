@@ -7,7 +7,7 @@ import { AppChip } from './AppChip';
 import type { ChoiceControlProps } from './Choice';
 
 /** A wrapping row of chips. */
-export function ChipGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+function ChipGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <View role="group" aria-label={label} style={styles.group}>
       {children}

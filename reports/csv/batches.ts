@@ -1,14 +1,11 @@
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+
 const BATCH_SIZE = 1000;
 
 export interface ProgressOptions {
   /** Receives the completed fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
-}
-
-/** Lets the interface render and handle touches. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Calls `processBatch` on consecutive slices of `items`, yielding between them. Rejects once aborted. */

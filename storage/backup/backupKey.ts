@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { RandomService } from '@/services/RandomService';
 
-import { throwIfCancelled, yieldToEventLoop } from './cancellation';
+import { throwIfCancelled, yieldUnlessCancelled } from './cancellation';
 import { normalizePassphrase } from './passphrase';
 
 const SALT_BYTE_COUNT = 16;
@@ -44,7 +44,7 @@ export async function deriveBackupKey(
 ): Promise<BackupKey> {
   const { log2N, r, p, salt } = parameters;
   let reportedPercent = 0;
-  await yieldToEventLoop(signal);
+  await yieldUnlessCancelled(signal);
   const bytes = await scryptAsync(normalizePassphrase(passphrase), salt, {
     N: 2 ** log2N,
     r,

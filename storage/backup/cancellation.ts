@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+
 import { BackupError } from './BackupError';
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
@@ -5,8 +7,7 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new BackupError('cancelled');
 }
 
-/** Lets the interface render and handle input between two blocks of synchronous work. */
-export async function yieldToEventLoop(signal: AbortSignal | undefined): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+export async function yieldUnlessCancelled(signal: AbortSignal | undefined): Promise<void> {
+  await yieldToEventLoop();
   throwIfCancelled(signal);
 }

@@ -6,7 +6,7 @@ import type { RandomService } from '@/services/RandomService';
 
 import { BackupError } from './BackupError';
 import { type BackupKey, type KeyParameters, scryptCostSchema } from './backupKey';
-import { yieldToEventLoop } from './cancellation';
+import { yieldUnlessCancelled } from './cancellation';
 
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 100;
@@ -71,7 +71,7 @@ export async function encryptContainer(
   file.set(header);
   let offset = header.length;
   for (const [index, segment] of segments.entries()) {
-    await yieldToEventLoop(signal);
+    await yieldUnlessCancelled(signal);
     const encryptedSegment = createCipher(key, header, index).encrypt(segment);
     file.set(encodeUint32(encryptedSegment.length), offset);
     file.set(encryptedSegment, offset + LENGTH_BYTE_COUNT);

@@ -6,7 +6,7 @@ import type { RandomService } from '@/services/RandomService';
 
 import type { Repositories, Storage } from '../storage';
 import type { BackupKey } from './backupKey';
-import { yieldToEventLoop } from './cancellation';
+import { yieldUnlessCancelled } from './cancellation';
 import { BACKUP_VERSION, calculateContainerSize, checkBackupSize, encryptContainer } from './container';
 import {
   countRecords,
@@ -50,7 +50,7 @@ async function serializeRecords(
     counts.readings += readings.length;
     // Stops before a log that cannot fit has filled the memory.
     checkBackupSize(calculateContainerSize(segments));
-    await yieldToEventLoop(signal);
+    await yieldUnlessCancelled(signal);
     readings = await repositories.readings.listInInsertionOrder(readings.at(-1) ?? null, READING_BATCH_SIZE);
   }
   return { segments: [...segments, utf8ToBytes(DOCUMENT_END)], counts };

@@ -5,7 +5,7 @@ import type { PickedFile } from '@/services/FileService';
 
 import { BackupError } from './BackupError';
 import type { BackupKey } from './backupKey';
-import { yieldToEventLoop } from './cancellation';
+import { yieldUnlessCancelled } from './cancellation';
 import { checkBackupSize, type Container, decryptSegment, parseContainer } from './container';
 import { type BackupDocument, checkIntegrity, DOCUMENT_END, parseHead, parseReadings } from './document';
 
@@ -25,7 +25,7 @@ async function parseSegments(
   signal: AbortSignal | undefined,
 ): Promise<BackupDocument> {
   async function readSegment(segmentIndex: number): Promise<string> {
-    await yieldToEventLoop(signal);
+    await yieldUnlessCancelled(signal);
     return bytesToUtf8(decryptSegment(container, key, segmentIndex));
   }
 
