@@ -3,7 +3,7 @@ import type { Reading, ReadingOf } from '../reading';
 import { calculateFieldStatistics } from './series';
 import type { Statistics } from './statistics';
 
-export interface GlucoseTypeStatistics extends Statistics {
+interface GlucoseTypeStatistics extends Statistics {
   glucoseType: GlucoseType;
 }
 

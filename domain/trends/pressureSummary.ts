@@ -15,7 +15,7 @@ export const DAY_PARTS = ['morning', 'evening'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
 
 /** Whole mmHg. */
-export type PressureAverage = Pressure & { readingCount: number };
+type PressureAverage = Pressure & { readingCount: number };
 
 export interface PressureSummary extends Record<DayPart, PressureAverage | null> {
   reachesHomeLimit: boolean;

@@ -12,7 +12,7 @@ import { downsamplePoints } from './downsample';
 import { getFieldValue, isLipidField, type SeriesField } from './seriesField';
 import { calculateStatistics, type Statistics } from './statistics';
 
-export interface SeriesPoint {
+interface SeriesPoint {
   wallTime: number;
   value: number;
   reading: Reading;

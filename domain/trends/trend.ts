@@ -24,7 +24,7 @@ export interface TrendSource {
   latestHba1c: ReadingOf<'glucose'> | null;
 }
 
-export interface StatusShare {
+interface StatusShare {
   status: Status;
   readingCount: number;
   /** From 0 to 1. */
