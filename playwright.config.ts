@@ -5,7 +5,8 @@ const PREVIEW_PORT = 8083;
 const API_PORT = 3083;
 
 /** PREVIEW_URL and API_URL name servers that are already running, such as those of `npm run dev`. */
-const { PREVIEW_URL, API_URL, CHROMIUM_PATH } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
+const API_URL = process.env.API_URL;
 const previewUrl = PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
 export const apiUrl = API_URL ?? `http://127.0.0.1:${API_PORT}`;
 
@@ -42,7 +43,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },

@@ -59,7 +59,7 @@ function sampleItem(random: Random, inverseColor: string): { sprite: Sprite; ann
   return samplers[random.pickWeighted(weights)]();
 }
 
-/** Draws a panel of `size` pixels that is filled with captions, among the other things that a display shows. */
+/** Draws a panel of `size` pixels that is filled with captions, among the other elements of a display. */
 function drawCaptionSheet(context: Context, random: Random, size: number): SceneLabels {
   const panel: Rectangle = { x: 2, y: 2, width: size - 4, height: size - 4 };
   const palette = samplePalette(
