@@ -4,7 +4,8 @@ import englishTexts from './locales/native/en.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.kinpulse';
-const { NSCameraUsageDescription, NSPhotoLibraryUsageDescription, NSPhotoLibraryAddUsageDescription } = englishTexts.ios;
+const { NSCameraUsageDescription, NSPhotoLibraryUsageDescription, NSPhotoLibraryAddUsageDescription } =
+  englishTexts.ios;
 
 /** Libraries add these to the manifest, and the app uses none of them. */
 const BLOCKED_PERMISSIONS = [
@@ -68,7 +69,12 @@ const config: ExpoConfig = {
     ['expo-image-picker', { photosPermission: NSPhotoLibraryUsageDescription, microphonePermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: '#F7F8FA', dark: { backgroundColor: '#1C1C1E' } },
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#F7F8FA',
+        dark: { backgroundColor: '#1C1C1E' },
+      },
     ],
     [
       'expo-build-properties',
