@@ -155,6 +155,16 @@ describe('the viewfinder', () => {
     expect(getPressureTexts()).toEqual(['128', '84', '72']);
   });
 
+  it.each(['lipid', 'body'])(
+    'opens from the %s form, which then shows the metric that was read',
+    async (kind) => {
+      await openScreen({ url: `/reading?kind=${kind}` });
+      await press('From photo');
+      await takePhoto();
+      expect(getPressureTexts()).toEqual(['128', '84', '72']);
+    },
+  );
+
   it('returns to the form on Android back', async () => {
     await openScreen({ url: '/reading' });
     await enterText('Systolic', '12');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StatusBadge } from '@/components/readings/StatusBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -15,6 +15,7 @@ import { describeLipidReference } from '@/locales/entryText';
 import { NumberErrors } from './NumberErrors';
 import { NumberTile } from './NumberTile';
 import { TileRow } from './TileRow';
+import { UnitChips } from './UnitChips';
 
 /** One lipid value with its own flag and reference. */
 function LipidCell({ field }: { field: LipidField }): ReactNode {
@@ -39,6 +40,12 @@ export function LipidFields(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      <View style={styles.unitRow}>
+        <UnitChips unitField="lipidUnit" />
+        <AppText variant="caption" isSecondary style={styles.hint}>
+          {t('entry.statusHints.lipid')}
+        </AppText>
+      </View>
       <TileRow>
         <LipidCell field="tcMgdl" />
         <LipidCell field="tgMgdl" />
@@ -48,11 +55,12 @@ export function LipidFields(): ReactNode {
         <LipidCell field="ldlMgdl" />
       </TileRow>
       <NumberErrors kind="lipid" />
-      <AppText variant="caption" isSecondary isCentered>
-        {t('entry.statusHints.lipid')}
-      </AppText>
     </>
   );
 }
 
-const styles = StyleSheet.create({ reference: { paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  unitRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  hint: { flexGrow: 1, flexBasis: 90 },
+  reference: { paddingVertical: SPACING.xs },
+});

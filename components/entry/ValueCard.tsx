@@ -20,7 +20,6 @@ import { BodyFields } from './BodyFields';
 import { GlucoseFields } from './GlucoseFields';
 import { LipidFields } from './LipidFields';
 import { PressureFields } from './PressureFields';
-import { UnitChips } from './UnitChips';
 
 const FIELDS_BY_KIND: Record<ReadingKind, ComponentType<{ autoFocus: boolean }>> = {
   bp: PressureFields,
@@ -67,8 +66,7 @@ function CardHeader({ kind, onOpenCamera }: Omit<ValueCardProps, 'autoFocus'>): 
         <AppIcon name={METRIC_ICONS[kind]} size={18} color={palette.metric[kind]} />
         <SectionLabel>{t(`readings.kinds.${kind}`)}</SectionLabel>
       </View>
-      {kind === 'lipid' && <UnitChips unitField="lipidUnit" />}
-      {onOpenCamera && (kind === 'bp' || kind === 'glucose') && (
+      {onOpenCamera && (
         <AppButton variant="pill" icon="camera" label={t('readings.fromPhoto')} onPress={onOpenCamera} />
       )}
     </View>

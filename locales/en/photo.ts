@@ -6,7 +6,7 @@ export const photo = {
   gallery: 'Gallery',
   chooseFromGallery: 'Choose from gallery',
   typeInstead: 'Type it',
-  frameHint: 'Fit the display inside the frame',
+  frameHint: 'Frame the pressure monitor or glucose meter',
   glareHint: 'Tilt a little if you see glare',
   processing: 'Reading the display…',
   processingHint: 'This takes a few seconds',
@@ -40,7 +40,8 @@ export const photo = {
   failures: {
     noValues: {
       title: 'No valid values found',
-      message: 'Get the whole display in the frame, without glare, or type the numbers below.',
+      message:
+        'Photos work for pressure monitors and glucose meters. Get the whole display in the frame, without glare, or type the numbers below.',
     },
     unavailable: {
       title: 'Recognition unavailable, enter manually',

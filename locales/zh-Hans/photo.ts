@@ -8,7 +8,7 @@ export const photo: typeof en.photo = {
   gallery: '相册',
   chooseFromGallery: '从相册选择',
   typeInstead: '手动输入',
-  frameHint: '请将屏幕对准取景框',
+  frameHint: '请对准血压计或血糖仪的屏幕',
   glareHint: '如有反光，请稍微倾斜',
   processing: '正在识别…',
   processingHint: '只需几秒钟',
@@ -42,7 +42,7 @@ export const photo: typeof en.photo = {
   failures: {
     noValues: {
       title: '未找到有效数值',
-      message: '请拍下完整的屏幕并避免反光，或在下方输入数值。',
+      message: '拍照可识别血压计和血糖仪。请拍下完整的屏幕并避免反光，或在下方输入数值。',
     },
     unavailable: {
       title: '识别不可用，请手动输入',

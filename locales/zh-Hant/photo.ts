@@ -8,7 +8,7 @@ export const photo: typeof en.photo = {
   gallery: '相簿',
   chooseFromGallery: '從相簿選擇',
   typeInstead: '手動輸入',
-  frameHint: '請將螢幕對準取景框',
+  frameHint: '請對準血壓計或血糖機的螢幕',
   glareHint: '如有反光，請稍微傾斜',
   processing: '正在辨識…',
   processingHint: '只需幾秒鐘',
@@ -42,7 +42,7 @@ export const photo: typeof en.photo = {
   failures: {
     noValues: {
       title: '找不到有效數值',
-      message: '請拍下完整的螢幕並避免反光，或在下方輸入數值。',
+      message: '拍照可辨識血壓計和血糖機。請拍下完整的螢幕並避免反光，或在下方輸入數值。',
     },
     unavailable: {
       title: '無法使用辨識，請手動輸入',
