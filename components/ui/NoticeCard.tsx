@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
 import type { StatusTone } from '@/domain/status';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useLayout } from '@/hooks/useLayout';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -29,10 +30,11 @@ export function NoticeCard({
   children,
 }: PropsWithChildren<NoticeCardProps>): ReactNode {
   const { text: color, fill } = useAppTheme().palette.status[tone];
+  const { isCompact } = useLayout();
   return (
-    <View aria-live="polite" style={[styles.card, { backgroundColor: fill }]}>
+    <View aria-live="polite" style={[styles.card, !isCompact && styles.row, { backgroundColor: fill }]}>
       <AppIcon name={icon} size={22} color={color} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isCompact && styles.besideIcon]}>
         {title !== undefined && (
           <AppText variant="bodyStrong" color={color}>
             {title}
@@ -57,8 +59,10 @@ export function NoticeCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.card, padding: SPACING.md, borderRadius: RADII.lg },
-  texts: { flex: 1, gap: SPACING.xs },
+  card: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADII.lg },
+  row: { flexDirection: 'row', gap: SPACING.card },
+  texts: { gap: SPACING.xs },
+  besideIcon: { flex: 1 },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

@@ -33,6 +33,9 @@ defineTour(
     await getField(page, t('readings.fields.systolic')).fill('190125');
     await getButton(page, t('entry.save')).click();
     await capture('entry-urgent');
+    await getButton(page, t('urgent.dismiss')).click();
+    await expect(getButton(page, t('home.add.bp'))).toBeVisible();
+    await capture('home-urgent');
   },
 );
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getButton, getField } from '../support/app';
 import { defineTour } from '../support/screens';
@@ -42,3 +42,14 @@ defineTour('Settings pages', { demo: 'family', path: '/settings' }, async ({ pag
   await openRow(page, 'Please add a widget');
   await capture('feedback-draft');
 });
+
+defineTour(
+  'A failed save',
+  { demo: 'family', path: '/member-form', fault: 'failing-writes' },
+  async ({ page, t, capture }) => {
+    await getField(page, t('members.name')).fill('Grandpa');
+    await getButton(page, t('members.saveMember')).click();
+    await expect(page.getByText(t('common.saveFailed'))).toBeVisible();
+    await capture('member-save-failed');
+  },
+);
