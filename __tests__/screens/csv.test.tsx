@@ -141,7 +141,7 @@ describe('import', () => {
   it('renders one page of a large file', async () => {
     await openFile(`Date,BP${'\n2026-03-25,131/84'.repeat(3000)}`);
     await press('Next page of Readings');
-    expect(screen.getByText('6–10 of 3000')).toBeOnTheScreen();
+    expect(screen.getByText('6–10 of 3,000')).toBeOnTheScreen();
     expect(screen.getAllByText('131/84 mmHg')).toHaveLength(5);
   });
 

@@ -41,7 +41,7 @@ describe('Home', () => {
   it("resets today's count at midnight", async () => {
     await renderApp({ readings: [makePressure()], now: Date.parse('2027-01-11T23:59:30Z') });
     await act(() => jest.advanceTimersByTimeAsync(30_000));
-    expect(await screen.findByText('0 records today')).toBeOnTheScreen();
+    expect(await screen.findByText('0 readings today')).toBeOnTheScreen();
   });
 
   it("resets today's count on return to the foreground on a later day", async () => {
@@ -50,7 +50,7 @@ describe('Home', () => {
     jest.setSystemTime(NOW + DAY_MS);
     await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
     await flushUpdates();
-    expect(screen.getByText('0 records today')).toBeOnTheScreen();
+    expect(screen.getByText('0 readings today')).toBeOnTheScreen();
   });
 
   it('offers a retry when the summary does not load', async () => {
@@ -102,6 +102,26 @@ describe('History', () => {
     await press('Glucose');
     expect(screen.getByText('95')).toBeOnTheScreen();
     expect(screen.queryByText('118/76')).toBeNull();
+  });
+
+  it('names the filter when no reading matches it', async () => {
+    await renderApp({ url: '/history', readings: [makePressure()] });
+    await press('Lipids');
+    expect(screen.getByText(/Ana has none under “Lipids”/)).toBeOnTheScreen();
+  });
+
+  it('shows every metric again on All', async () => {
+    await renderApp({ url: '/history?kind=lipid', readings: [makePressure()] });
+    await press('All');
+    expect(screen.getByText('118/76')).toBeOnTheScreen();
+  });
+
+  it('keeps the filter during a visit to another tab', async () => {
+    await renderApp({ url: '/history', readings: [makePressure()] });
+    await press('Lipids');
+    await press('Settings', 'tab');
+    await press('History', 'tab');
+    expect(screen.getByText('No readings yet')).toBeOnTheScreen();
   });
 
   it('opens a row for editing', async () => {

@@ -26,7 +26,7 @@ describe('first run', () => {
     await enterText('Name', 'Ana');
     await press('Save member');
     expect(screen.getByRole('radio', { name: 'Ana' })).toBeChecked();
-    expect(screen.getByText('0 records today')).toBeOnTheScreen();
+    expect(screen.getByText('0 readings today')).toBeOnTheScreen();
     expect(screen.getByText('0-day streak')).toBeOnTheScreen();
   });
 
@@ -146,15 +146,25 @@ describe('profile', () => {
     await press('Delete');
   }
 
-  it('counts the records of each metric', async () => {
+  it('counts the readings of each metric', async () => {
     await renderApp({ url: '/member?id=ana', readings: [makePressure(), makePressure(), makeGlucose()] });
-    expect(screen.getByRole('button', { name: 'Blood pressure' })).toHaveTextContent(/2 records/);
+    expect(screen.getByRole('button', { name: 'Blood pressure' })).toHaveTextContent(/2 readings/);
   });
 
   it("opens that member's history", async () => {
     await renderApp({ url: '/member?id=dad', members: [ana, dad] });
     await press('Full history');
     expect(screen.getByText(/Dad’s readings will appear here/)).toBeOnTheScreen();
+  });
+
+  it('opens the full history without an earlier filter', async () => {
+    await renderApp({ url: '/history', readings: [makePressure()] });
+    await press('Lipids');
+    await press('Settings', 'tab');
+    await press('Members');
+    await press('Ana');
+    await press('Full history');
+    expect(screen.getByText('118/76')).toBeOnTheScreen();
   });
 
   it('disables Delete until the name is typed', async () => {

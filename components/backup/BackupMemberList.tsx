@@ -15,23 +15,19 @@ function countByMember(readings: Reading[]): Map<string, number> {
 }
 
 export function BackupMemberList({ document }: { document: BackupDocument }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const readingCounts = useMemo(() => countByMember(document.readings), [document]);
   return (
     <Section title={t('backup.restore.membersLabel')}>
       <FlatCard hasRows>
-        {document.members.map((member) => {
-          const count = readingCounts.get(member.id) ?? 0;
-          const formattedCount = count.toLocaleString(i18n.language);
-          return (
-            <ListRow
-              key={member.id}
-              title={member.name}
-              value={t('backup.restore.readingCount', { count, formattedCount })}
-              leading={<MemberAvatar member={member} size={36} />}
-            />
-          );
-        })}
+        {document.members.map((member) => (
+          <ListRow
+            key={member.id}
+            title={member.name}
+            value={t('readings.readingCount', { count: readingCounts.get(member.id) ?? 0 })}
+            leading={<MemberAvatar member={member} size={36} />}
+          />
+        ))}
       </FlatCard>
     </Section>
   );

@@ -19,14 +19,14 @@ const CELLS: { key: keyof RecordCounts; icon: IconName; hue: Hue }[] = [
 ];
 
 export function RecordCountGrid({ counts }: { counts: RecordCounts }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { palette } = useAppTheme();
   const { isCompact } = useLayout();
   return (
     <View style={styles.grid}>
       {CELLS.map(({ key, icon, hue }) => {
         const label = t(`backup.counts.${key}`);
-        const value = counts[key].toLocaleString(i18n.language);
+        const value = t('common.number', { value: counts[key] });
         return (
           <View
             key={key}

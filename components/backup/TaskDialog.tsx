@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { AppDialog } from '@/components/ui/AppDialog';
-import { AppText } from '@/components/ui/AppText';
-import { RADII, SPACING } from '@/constants/tokens';
-import { useAppTheme } from '@/hooks/useAppTheme';
-
-const BAR_HEIGHT = 8;
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 
 interface TaskDialogProps {
   title: string;
@@ -23,8 +17,6 @@ interface TaskDialogProps {
 /** Covers the screen during a task. Only its button cancels, so that a stray tap loses no progress. */
 export function TaskDialog({ title, keyPercent, stepLabel, onCancel }: TaskDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { palette } = useAppTheme();
-  const label = keyPercent === null ? stepLabel : t('backup.progress.derivingKey');
   return (
     <AppDialog
       title={title}
@@ -32,31 +24,11 @@ export function TaskDialog({ title, keyPercent, stepLabel, onCancel }: TaskDialo
       actions={onCancel ? [{ label: t('common.cancel'), onPress: onCancel }] : []}
       onDismiss={() => undefined}
     >
-      <View style={styles.labelRow}>
-        <AppText aria-live="polite" variant="bodyStrong" style={styles.label}>
-          {label}
-        </AppText>
-        {keyPercent !== null && (
-          <AppText variant="bodyStrong" color={palette.primary} style={styles.percent}>
-            {t('backup.progress.percent', { percent: keyPercent })}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.track}>
-        <ProgressBar
-          aria-label={label}
-          indeterminate={keyPercent === null}
-          progress={(keyPercent ?? 0) / 100}
-          style={styles.track}
-        />
-      </View>
+      {keyPercent === null ? (
+        <ProgressStatus label={stepLabel} />
+      ) : (
+        <ProgressStatus label={t('backup.progress.derivingKey')} fraction={keyPercent / 100} />
+      )}
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, marginTop: SPACING.xs },
-  label: { flex: 1 },
-  percent: { fontVariant: ['tabular-nums'] },
-  track: { height: BAR_HEIGHT, borderRadius: RADII.pill },
-});

@@ -5,6 +5,7 @@ import { MemberAvatar } from '@/components/members/MemberAvatar';
 import { openReadingForm } from '@/components/navigation/openReadingForm';
 import { SubScreen } from '@/components/navigation/SubScreen';
 import { AppButton } from '@/components/ui/AppButton';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,7 +22,6 @@ import { useScreenQuery } from '@/hooks/useStorageQuery';
 import { buildFileName, countReadings, loadMemberTotals, type MemberTotals } from '@/reports/csv/buildExport';
 
 import { FileCard, KindCounts } from './FileCard';
-import { ProgressStatus } from './ProgressStatus';
 
 const EVERYONE = 'everyone';
 
@@ -39,13 +39,13 @@ function ExportForm({ family }: { family: MemberTotals[] }): ReactNode {
   const memberChoices = family.map(({ member, totals }) => ({
     value: member.id,
     label: member.name,
-    description: t('readings.recordCount', { count: countReadings(totals) }),
+    description: t('readings.readingCount', { count: countReadings(totals) }),
     leading: <MemberAvatar member={member} size={36} />,
   }));
   const everyoneChoice = {
     value: EVERYONE,
     label: t('csv.export.everyone'),
-    description: t('readings.recordCount', { count: countReadings(allTotals) }),
+    description: t('readings.readingCount', { count: countReadings(allTotals) }),
     leading: <IconTile icon="people" color={palette.accent} />,
   };
 

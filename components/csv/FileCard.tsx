@@ -39,7 +39,7 @@ export function KindCounts({ getCount }: { getCount: (kind: ReadingKind) => numb
           <AppText variant="callout" isSecondary style={styles.name}>
             {t(`readings.kinds.${kind}`)}
           </AppText>
-          <AppText variant="bodyStrong">{getCount(kind)}</AppText>
+          <AppText variant="bodyStrong">{t('common.number', { value: getCount(kind) })}</AppText>
         </View>
       ))}
     </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormExitGuard } from '@/components/navigation/FormExitGuard';
 import { SubScreen } from '@/components/navigation/SubScreen';
 import { AppButton } from '@/components/ui/AppButton';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
@@ -21,7 +22,6 @@ import { HeightQuestions } from './HeightQuestions';
 import { ImportSummary } from './ImportSummary';
 import { MemberSection } from './MemberSection';
 import { PreviewLists } from './PreviewLists';
-import { ProgressStatus } from './ProgressStatus';
 
 function ImportResult({ readings }: { readings: Reading[] }): ReactNode {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation/SubScreen';
 import { AppButton } from '@/components/ui/AppButton';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FlatCard } from '@/components/ui/FlatCard';
 import { PointList } from '@/components/ui/PointList';
@@ -12,7 +13,6 @@ import { describeFileError } from '@/reports/csv/importText';
 import { MAX_FILE_MEGABYTES } from '@/reports/csv/readTable';
 
 import { ImportReview } from './ImportReview';
-import { ProgressStatus } from './ProgressStatus';
 
 const STEPS = [
   { key: 'save', icon: 'share-outline', hue: 'blue' },

@@ -54,15 +54,17 @@ export function ImportSummary({
   const firstDay = dates.formatDay(summary.firstDay, 'full');
   const lastDay = dates.formatDay(summary.lastDay, 'full');
   const omissions = [
-    { label: t('csv.preview.skipped'), value: skippedRows.length },
-    { label: t('csv.preview.duplicates'), value: duplicateRows.length },
-  ].filter(({ value }) => value > 0);
+    { label: t('csv.preview.skipped'), count: skippedRows.length },
+    { label: t('csv.preview.duplicates'), count: duplicateRows.length },
+  ]
+    .filter(({ count }) => count > 0)
+    .map(({ label, count }) => ({ label, value: t('common.number', { value: count }) }));
   return (
     <FileCard name={fileName}>
       <View accessible>
         <ValueWithUnit
           variant="numberLarge"
-          value={String(readings.length)}
+          value={t('common.number', { value: readings.length })}
           unit={t('csv.preview.ready', { count: readings.length })}
         />
         <AppText variant="callout" isSecondary>

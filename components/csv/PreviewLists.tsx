@@ -51,7 +51,7 @@ function SkippedRows({ title, rows }: { title: string; rows: SkippedRow[] }): Re
   const { caution } = useAppTheme().palette.status;
   if (rows.length === 0) return null;
   return (
-    <Section title={title} detail={String(rows.length)}>
+    <Section title={title} detail={t('common.number', { value: rows.length })}>
       <PagedRows
         label={title}
         items={rows}
@@ -86,7 +86,7 @@ export function PreviewLists({ preview }: { preview: ImportPreview }): ReactNode
   return (
     <>
       {readings.length > 0 && (
-        <Section title={t('csv.preview.readings')} detail={String(readings.length)}>
+        <Section title={t('csv.preview.readings')} detail={t('common.number', { value: readings.length })}>
           <PagedRows
             label={t('csv.preview.readings')}
             items={readings}

@@ -21,7 +21,7 @@ export function HistoryListItem({ item }: { item: HistoryItem }): ReactNode {
       <View style={styles.heading}>
         <SectionHeader
           title={dates.formatRelativeDay(item.day, 'weekday')}
-          detail={t('readings.recordCount', { count: item.readingCount })}
+          detail={t('readings.readingCount', { count: item.readingCount })}
         />
       </View>
     );

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { router, useLocalSearchParams, useScrollToTop } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RadioList } from '@/components/ui/RadioList';
 import { SPACING } from '@/constants/tokens';
 import { useFamily } from '@/context/FamilyContext';
-import { READING_KINDS, type ReadingKind } from '@/domain/measurement';
+import { READING_KINDS } from '@/domain/measurement';
 import { type HistoryItem, useHistory } from '@/hooks/useHistory';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -29,7 +29,9 @@ export function HistoryScreen(): ReactNode {
   const { hasTwoColumns, isShort } = useLayout();
   const padding = useTabContentPadding();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
-  const [kind, setKind] = useState<ReadingKind | null>(null);
+  // The filter is a route parameter, so that a link without one shows every reading.
+  const params = useLocalSearchParams<{ kind?: string }>();
+  const kind = READING_KINDS.find((candidate) => candidate === params.kind) ?? null;
   const history = useHistory({ memberId: selectedMember.id, kind });
 
   useScrollToTop(listRef);
@@ -46,7 +48,7 @@ export function HistoryScreen(): ReactNode {
           ...READING_KINDS.map((value) => ({ value, label: t(`readings.shortKinds.${value}`) })),
         ]}
         value={kind}
-        onChange={setKind}
+        onChange={(newKind) => router.setParams({ kind: newKind ?? undefined })}
       />
     </View>
   );
@@ -54,7 +56,14 @@ export function HistoryScreen(): ReactNode {
     <EmptyState
       icon="pulse"
       title={t('history.emptyTitle')}
-      message={t('history.emptyMessage', { name: selectedMember.name })}
+      message={
+        kind === null
+          ? t('history.emptyMessage', { name: selectedMember.name })
+          : t('history.filteredEmptyMessage', {
+              name: selectedMember.name,
+              metric: t(`readings.shortKinds.${kind}`),
+            })
+      }
     >
       <AppButton
         icon="add"

@@ -11,7 +11,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { CheckIn } from '@/storage/loadHomeSummary';
 
-/** The streak, today's record count and a mark for each of the last seven days. */
+/** The streak, today's reading count and a mark for each of the last seven days. */
 export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
@@ -32,7 +32,7 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactNode {
           </AppText>
         </View>
         <AppText variant="caption" isSecondary>
-          {t('home.recordsToday', { count: todayCount })}
+          {t('home.readingsToday', { count: todayCount })}
         </AppText>
       </View>
       <View
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   days: { flexDirection: 'row', gap: 3 },
   day: { alignItems: 'center', gap: 2 },
-  mark: { width: 21, height: 21, borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },
+  mark: { width: 20, height: 20, borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },
   weekday: { fontWeight: '400' },
 });

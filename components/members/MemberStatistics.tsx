@@ -21,9 +21,10 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useScreenQuery } from '@/hooks/useStorageQuery';
 
 function TotalCard({ label, total }: { label: string; total: number }): ReactNode {
+  const { t } = useTranslation();
   return (
     <GradientCard accessible style={styles.totalCard}>
-      <AppText variant="numberMedium">{total}</AppText>
+      <AppText variant="numberMedium">{t('common.number', { value: total })}</AppText>
       <AppText variant="caption" isSecondary>
         {label}
       </AppText>
@@ -54,7 +55,7 @@ export function MemberStatistics({ memberId }: { memberId: string }): ReactNode 
     <>
       <View style={styles.totals}>
         <TotalCard
-          label={t('members.recordsTotal')}
+          label={t('members.totalReadings')}
           total={totals.reduce((sum, total) => sum + total.readingCount, 0)}
         />
         <TotalCard label={t('members.streak')} total={streakDayCount} />
@@ -69,7 +70,7 @@ export function MemberStatistics({ memberId }: { memberId: string }): ReactNode 
                 leading={<IconTile icon={METRIC_ICONS[kind]} color={palette.metric[kind]} />}
                 title={t(`readings.kinds.${kind}`)}
                 subtitle={total && t('members.since', { date: dates.formatDay(total.firstDay, 'short') })}
-                value={t('readings.recordCount', { count: total?.readingCount ?? 0 })}
+                value={t('readings.readingCount', { count: total?.readingCount ?? 0 })}
                 onPress={() => openTab({ pathname: '/trends', params: { kind } })}
               />
             );

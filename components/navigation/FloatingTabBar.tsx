@@ -72,7 +72,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
       onPress={() => {
         // A screen that is already selected scrolls to its top on this event.
         navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        navigation.navigate(route.name);
+        navigation.navigate(route.name, route.params);
       }}
     />
   ));

@@ -22,7 +22,7 @@ test('check 1: a new member named Ana has no records and no streak', async ({ pa
   await startApp(page);
   await createFirstMember(page, 'Ana');
   await expect(page.getByRole('radio', { name: 'Ana' })).toBeChecked();
-  await expect(getVisibleText(page, '0 records today')).toBeVisible();
+  await expect(getVisibleText(page, '0 readings today')).toBeVisible();
   await expect(getVisibleText(page, '0-day streak')).toBeVisible();
 });
 

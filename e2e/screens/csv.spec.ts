@@ -77,9 +77,9 @@ defineTour('CSV in a new log', {}, async ({ page, t, capture }) => {
 defineTour('CSV import of a large file', IMPORT_ROUTE, async ({ page, capture }) => {
   const rows = Array.from({ length: 100_000 }, (_, index) => `${1_600_000_000 + index * 900},128/81/70`);
   await chooseCsvFile(page, 'Choose a file', ['Date,BP', ...rows].join('\n'));
-  await expect(getButton(page, 'Import 100000 readings')).toBeVisible({ timeout: 60_000 });
+  await expect(getButton(page, 'Import 100,000 readings')).toBeVisible({ timeout: 60_000 });
   await capture('csv-import-large');
-  await getButton(page, 'Import 100000 readings').click();
+  await getButton(page, 'Import 100,000 readings').click();
   await expect(getVisibleText(page, /^[1-9]\d?%$/)).toBeVisible({ timeout: 60_000 });
   await capture('csv-import-saving');
 });

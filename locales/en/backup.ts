@@ -40,7 +40,6 @@ export const backup = {
     decrypting: 'Checking the records',
     writing: 'Saving to this phone',
     keepOpen: 'Please keep Kinpulse open.',
-    percent: '{{percent}}%',
   },
   restore: {
     title: 'Restore',
@@ -52,8 +51,6 @@ export const backup = {
     wrongPassphrase: 'The passphrase is wrong, or the file is damaged. Nothing was changed.',
     open: 'Open backup',
     madeAt: 'Backup made',
-    readingCount_one: '{{formattedCount}} reading',
-    readingCount_other: '{{formattedCount}} readings',
     membersLabel: 'In this backup',
     modeLabel: 'This phone already has records',
     modes: {

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   openSettings: 'Open settings',
+  number: '{{value, number}}',
   labelWithValue: '{{label}}: {{value}}',
   saveFailed: 'That could not be saved. Nothing was lost. Please try again.',
   loadFailedTitle: 'This could not be loaded',

@@ -1,7 +1,7 @@
 export const home = {
   streak: '{{dayCount}}-day streak',
-  recordsToday_one: '{{count}} record today',
-  recordsToday_other: '{{count}} records today',
+  readingsToday_one: '{{count}} reading today',
+  readingsToday_other: '{{count}} readings today',
   checkInSummary: 'Recorded on {{dayCount}} of the last 7 days',
   noAdultRange: 'Adult ranges do not apply under {{age}}',
   recentReadings: 'Recent readings',

@@ -66,7 +66,7 @@ export const readings = {
   noAdultStatus: 'Under {{age}}',
   noAdultStatusReason:
     'Adult ranges do not apply under age {{age}}, so no level is shown. A doctor can compare this with children’s charts.',
-  recordCount_one: '{{count}} record',
-  recordCount_other: '{{count}} records',
+  readingCount_one: '{{count, number}} reading',
+  readingCount_other: '{{count, number}} readings',
   addReading: 'Add a reading',
 };

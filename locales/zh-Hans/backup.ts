@@ -27,7 +27,7 @@ export const backup: typeof en.backup = {
     members: '成员',
     readings: '记录',
     reminders: '提醒',
-    doses: '已服药次数',
+    doses: '用药打卡',
   },
   progress: {
     creating: '正在创建备份',
@@ -38,7 +38,6 @@ export const backup: typeof en.backup = {
     decrypting: '正在检查记录',
     writing: '正在保存到这部手机',
     keepOpen: '请不要离开家脉。',
-    percent: '{{percent}}%',
   },
   restore: {
     title: '恢复备份',
@@ -50,8 +49,6 @@ export const backup: typeof en.backup = {
     wrongPassphrase: '密码不正确，或文件已损坏。没有更改任何内容。',
     open: '打开备份',
     madeAt: '备份时间',
-    readingCount_one: '{{formattedCount}} 条记录',
-    readingCount_other: '{{formattedCount}} 条记录',
     membersLabel: '备份中的成员',
     modeLabel: '这部手机上已有记录',
     modes: {

@@ -14,6 +14,7 @@ export const common: typeof en.common = {
   retry: '重试',
   loading: '正在加载',
   openSettings: '打开设置',
+  number: '{{value, number}}',
   labelWithValue: '{{label}}：{{value}}',
   saveFailed: '未能保存，内容没有丢失，请重试。',
   loadFailedTitle: '未能加载',

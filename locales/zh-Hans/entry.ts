@@ -27,7 +27,7 @@ export const entry: typeof en.entry = {
   notes: '备注',
   notesPlaceholder: '有什么想记下的',
   statusHints: {
-    bp: '输入后即显示分级',
+    bp: '输入后即显示等级',
     glucose: '请输入数值并选择测量时段',
     lipid: '填写一项即可保存',
     body: '输入后即显示 BMI',

@@ -2,10 +2,10 @@ import type { en } from '../en';
 
 export const home: typeof en.home = {
   streak: '连续 {{dayCount}} 天',
-  recordsToday_one: '今日 {{count}} 条记录',
-  recordsToday_other: '今日 {{count}} 条记录',
+  readingsToday_one: '今日 {{count}} 条记录',
+  readingsToday_other: '今日 {{count}} 条记录',
   checkInSummary: '最近 7 天中有 {{dayCount}} 天有记录',
-  noAdultRange: '成人范围不适用于未满 {{age}} 岁',
+  noAdultRange: '未满 {{age}} 岁不适用成人范围',
   recentReadings: '最近记录',
   openProfile: '打开个人资料',
   openTrends: '打开趋势',

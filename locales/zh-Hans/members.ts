@@ -45,7 +45,7 @@ export const members: typeof en.members = {
   age_one: '{{count}} 岁',
   age_other: '{{count}} 岁',
   profile: '个人资料',
-  recordsTotal: '记录总数',
+  totalReadings: '记录总数',
   streak: '连续天数',
   byMetric: '各项记录',
   since: '自 {{date}}起',

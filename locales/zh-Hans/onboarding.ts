@@ -22,7 +22,7 @@ export const onboarding: typeof en.onboarding = {
     keyMissing: '找不到解锁记录的密钥，换手机后可能出现这种情况。记录没有被删除。',
     unreadable: '无法用本机密钥读取记录文件。记录没有被删除。',
     migrationFailed: '记录未能升级到当前版本，内容保持不变。请清理一些存储空间后重试。',
-    newerVersion: '这些记录由更新版本的家脉保存。请更新应用后重试。',
+    newerVersion: '这些记录由较新版本的家脉保存。请更新应用后重试。',
     unknown: '请解锁手机后重试。记录没有被删除。',
     stillFailing: '仍然无法打开',
   },

@@ -67,7 +67,7 @@ export const readings: typeof en.readings = {
   },
   noAdultStatus: '未满 {{age}} 岁',
   noAdultStatusReason: '成人范围不适用于未满 {{age}} 岁的孩子，因此不显示等级。可请医生对照儿童标准。',
-  recordCount_one: '{{count}} 条记录',
-  recordCount_other: '{{count}} 条记录',
+  readingCount_one: '{{count, number}} 条记录',
+  readingCount_other: '{{count, number}} 条记录',
   addReading: '添加记录',
 };

@@ -49,7 +49,7 @@ export const reminders: typeof en.reminders = {
   },
   doses: {
     title: '今日用药',
-    progress: '已用 {{takenCount}}/{{totalCount}}',
+    progress: '已用药 {{takenCount}}/{{totalCount}}',
     takenAt: '{{time}} 已用药',
     notMarked: '还未打卡',
     mark: '打卡',

@@ -27,7 +27,7 @@ export const backup: typeof en.backup = {
     members: '成員',
     readings: '紀錄',
     reminders: '提醒',
-    doses: '已服藥次數',
+    doses: '用藥打卡',
   },
   progress: {
     creating: '正在建立備份',
@@ -38,7 +38,6 @@ export const backup: typeof en.backup = {
     decrypting: '正在檢查紀錄',
     writing: '正在儲存到這支手機',
     keepOpen: '請不要離開家脈。',
-    percent: '{{percent}}%',
   },
   restore: {
     title: '還原備份',
@@ -50,8 +49,6 @@ export const backup: typeof en.backup = {
     wrongPassphrase: '密碼不正確，或檔案已損毀。沒有更動任何內容。',
     open: '開啟備份',
     madeAt: '備份時間',
-    readingCount_one: '{{formattedCount}} 筆紀錄',
-    readingCount_other: '{{formattedCount}} 筆紀錄',
     membersLabel: '備份中的成員',
     modeLabel: '這支手機上已有紀錄',
     modes: {

@@ -14,6 +14,7 @@ export const common: typeof en.common = {
   retry: '重試',
   loading: '載入中',
   openSettings: '開啟設定',
+  number: '{{value, number}}',
   labelWithValue: '{{label}}：{{value}}',
   saveFailed: '無法儲存，內容沒有遺失，請再試一次。',
   loadFailedTitle: '無法載入',

@@ -2,10 +2,10 @@ import type { en } from '../en';
 
 export const home: typeof en.home = {
   streak: '連續 {{dayCount}} 天',
-  recordsToday_one: '今日 {{count}} 筆紀錄',
-  recordsToday_other: '今日 {{count}} 筆紀錄',
+  readingsToday_one: '今日 {{count}} 筆紀錄',
+  readingsToday_other: '今日 {{count}} 筆紀錄',
   checkInSummary: '最近 7 天中有 {{dayCount}} 天有紀錄',
-  noAdultRange: '成人範圍不適用於未滿 {{age}} 歲',
+  noAdultRange: '未滿 {{age}} 歲不適用成人範圍',
   recentReadings: '最近紀錄',
   openProfile: '開啟個人資料',
   openTrends: '開啟趨勢',

@@ -45,7 +45,7 @@ export const members: typeof en.members = {
   age_one: '{{count}} 歲',
   age_other: '{{count}} 歲',
   profile: '個人資料',
-  recordsTotal: '紀錄總數',
+  totalReadings: '紀錄總數',
   streak: '連續天數',
   byMetric: '各項紀錄',
   since: '自 {{date}}起',

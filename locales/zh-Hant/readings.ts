@@ -67,7 +67,7 @@ export const readings: typeof en.readings = {
   },
   noAdultStatus: '未滿 {{age}} 歲',
   noAdultStatusReason: '成人範圍不適用於未滿 {{age}} 歲的孩子，因此不顯示等級。可請醫師對照兒童標準。',
-  recordCount_one: '{{count}} 筆紀錄',
-  recordCount_other: '{{count}} 筆紀錄',
+  readingCount_one: '{{count, number}} 筆紀錄',
+  readingCount_other: '{{count, number}} 筆紀錄',
   addReading: '新增紀錄',
 };

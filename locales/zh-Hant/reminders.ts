@@ -49,7 +49,7 @@ export const reminders: typeof en.reminders = {
   },
   doses: {
     title: '今日用藥',
-    progress: '已用 {{takenCount}}/{{totalCount}}',
+    progress: '已用藥 {{takenCount}}/{{totalCount}}',
     takenAt: '{{time}} 已用藥',
     notMarked: '尚未打卡',
     mark: '打卡',

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { AppText } from '@/components/ui/AppText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { AppText } from './AppText';
 
 interface ProgressStatusProps {
   label: string;
@@ -11,15 +13,20 @@ interface ProgressStatusProps {
   fraction?: number;
 }
 
-/** A labelled progress bar, as tall as the button that it replaces. */
+/** A labelled progress bar. It is as tall as a button, so that it can replace one in a footer. */
 export function ProgressStatus({ label, fraction }: ProgressStatusProps): ReactNode {
+  const { palette } = useAppTheme();
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
         <AppText aria-live="polite" variant="bodyStrong" style={styles.label}>
           {label}
         </AppText>
-        {fraction !== undefined && <AppText isSecondary>{`${Math.floor(fraction * 100)}%`}</AppText>}
+        {fraction !== undefined && (
+          <AppText variant="bodyStrong" color={palette.primary} style={styles.percent}>
+            {`${Math.round(fraction * 100)}%`}
+          </AppText>
+        )}
       </View>
       <View style={styles.bar}>
         <ProgressBar
@@ -35,7 +42,8 @@ export function ProgressStatus({ label, fraction }: ProgressStatusProps): ReactN
 
 const styles = StyleSheet.create({
   container: { minHeight: MIN_TOUCH_SIZE + 2, justifyContent: 'center', gap: SPACING.sm },
-  labels: { flexDirection: 'row', gap: SPACING.sm },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   label: { flex: 1 },
+  percent: { fontVariant: ['tabular-nums'] },
   bar: { height: 8, borderRadius: RADII.pill },
 });
