@@ -12,6 +12,8 @@ from shards import Batch, Schema
 from views import create_locator_views, create_reader_crops
 from warping import prepare_sources
 
+SCHEMA = Schema(LABELS, ALPHABET, maximum_objects=8, maximum_text_length=6)
+
 
 def prepare_inputs(batch: Batch, view_size: int, crops_per_scene: int) -> tuple[Tensor, ...]:
     sources = prepare_sources(batch)
@@ -36,7 +38,7 @@ def main() -> None:
     arguments = parser.parse_args()
     task = Task(
         models=nn.ModuleDict({"locator": Locator(), "reader": Reader()}),
-        schema=Schema(LABELS, ALPHABET, maximum_objects=8, maximum_text_length=6),
+        schema=SCHEMA,
         prepare_inputs=functools.partial(
             prepare_inputs, view_size=arguments.view_size, crops_per_scene=arguments.crops_per_scene
         ),

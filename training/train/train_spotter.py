@@ -9,6 +9,8 @@ from shards import Batch, Schema
 from views import create_spotter_views
 from warping import prepare_sources
 
+SCHEMA = Schema(CAPTION_LABELS, CAPTION_ALPHABET, maximum_objects=72, maximum_text_length=16)
+
 
 def prepare_inputs(batch: Batch) -> tuple[Tensor, ...]:
     views, boxes = create_spotter_views(prepare_sources(batch, is_grayscale=True))
@@ -28,7 +30,7 @@ def compute_losses(models: nn.ModuleDict, inputs: tuple[Tensor, ...]) -> dict[st
 def main() -> None:
     task = Task(
         models=nn.ModuleDict({"spotter": Spotter()}),
-        schema=Schema(CAPTION_LABELS, CAPTION_ALPHABET, maximum_objects=72, maximum_text_length=16),
+        schema=SCHEMA,
         prepare_inputs=prepare_inputs,
         compute_losses=compute_losses,
     )

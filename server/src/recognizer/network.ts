@@ -20,8 +20,8 @@ export async function loadNetwork(fileName: string, threadCount: number): Promis
     // Input shapes vary, so planning memory per shape uses more of it and saves no time.
     enableMemPattern: false,
     intraOpNumThreads: threadCount,
-    // Without this setting, an idle session's worker threads spin and compete with the running session.
-    extra: { session: { force_spinning_stop: '1' } },
+    // A worker thread spins through the gap between layers, then frees its core for decoding and other sessions.
+    extra: { session: { intra_op: { spin_duration_us: '100' } } },
   });
   return {
     checksum: createHash('sha256').update(model).digest('hex'),

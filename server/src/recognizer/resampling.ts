@@ -2,7 +2,10 @@ import { mapToPhoto, type Photo, type Region } from './photo.js';
 
 /** The value outside the photo. Keep in sync with training/train/warping.py. */
 const PADDING_VALUE = 0.5;
-const MAXIMUM_TAPS_PER_AXIS = 3;
+/** From this many photo pixels per output pixel, samples are averaged instead of interpolated. */
+const MINIMUM_AVERAGING_SCALE = 1.5;
+/** Maps the sum of four 8-bit values to [0, 1]. */
+const AVERAGE_FACTOR = 1 / (4 * 255);
 
 /** One row of the output: `length` samples from `start` on, taken along a line through the photo. */
 interface Scanline {
@@ -13,14 +16,6 @@ interface Scanline {
   /** The index of the first sample within each plane of the output. */
   start: number;
   length: number;
-}
-
-/** A square grid of photo pixels. */
-interface TapGrid {
-  /** The distance from the first to the last pixel along one axis. */
-  span: number;
-  /** The position of each pixel in `Photo.pixels`, relative to the top left one. */
-  byteOffsets: Int32Array;
 }
 
 function interpolateScanline({ pixels, width, height }: Photo, line: Scanline, output: Float32Array): void {
@@ -48,48 +43,36 @@ function interpolateScanline({ pixels, width, height }: Photo, line: Scanline, o
   }
 }
 
-/** Averages, for each sample, the pixels of `grid` centred on it. Near the photo's edge, the grid shifts inwards. */
+function sumCorners(pixels: Uint8Array, upperLeft: number, rightStep: number, downStep: number): number {
+  const lowerLeft = upperLeft + downStep;
+  return (
+    pixels[upperLeft] + pixels[upperLeft + rightStep] + pixels[lowerLeft] + pixels[lowerLeft + rightStep]
+  );
+}
+
+/** Averages, for each sample, the corner pixels of the square with side `spacing` that is centred on it. */
 function averageScanline(
   { pixels, width, height }: Photo,
   line: Scanline,
   output: Float32Array,
-  { span, byteOffsets }: TapGrid,
+  spacing: number,
 ): void {
   const { startX, startY, stepX, stepY, start, length } = line;
   const planeSize = (output.length / 3) | 0;
-  const tapCount = byteOffsets.length;
-  const factor = 1 / (255 * tapCount);
   for (let column = 0; column < length; column++) {
     const x = startX + column * stepX;
     const y = startY + column * stepY;
     if (x < 0 || y < 0 || x >= width || y >= height) continue;
-    const left = Math.max(0, Math.min(width - 1 - span, (x - span / 2) | 0));
-    const top = Math.max(0, Math.min(height - 1 - span, (y - span / 2) | 0));
-    const corner = 3 * (top * width + left);
-    let red = 0;
-    let green = 0;
-    let blue = 0;
-    for (let tap = 0; tap < tapCount; tap++) {
-      const source = corner + byteOffsets[tap];
-      red += pixels[source];
-      green += pixels[source + 1];
-      blue += pixels[source + 2];
-    }
-    output[start + column] = red * factor;
-    output[planeSize + start + column] = green * factor;
-    output[2 * planeSize + start + column] = blue * factor;
+    const left = Math.max(0, (x - spacing / 2) | 0);
+    const top = Math.max(0, (y - spacing / 2) | 0);
+    const rightStep = left + spacing < width ? 3 * spacing : 0;
+    const downStep = top + spacing < height ? 3 * spacing * width : 0;
+    const source = 3 * (top * width + left);
+    const target = start + column;
+    output[target] = sumCorners(pixels, source, rightStep, downStep) * AVERAGE_FACTOR;
+    output[planeSize + target] = sumCorners(pixels, source + 1, rightStep, downStep) * AVERAGE_FACTOR;
+    output[2 * planeSize + target] = sumCorners(pixels, source + 2, rightStep, downStep) * AVERAGE_FACTOR;
   }
-}
-
-/** Returns the grid that covers one output pixel of `scale` photo pixels, or nothing when one tap is enough. */
-function createTapGrid(photo: Photo, scale: number): TapGrid | undefined {
-  const tapsPerAxis = Math.min(MAXIMUM_TAPS_PER_AXIS, Math.round(scale));
-  const pitch = Math.max(1, Math.round(scale / tapsPerAxis));
-  const span = (tapsPerAxis - 1) * pitch;
-  if (tapsPerAxis < 2 || span >= Math.min(photo.width, photo.height)) return undefined;
-  const offsets = Array.from({ length: tapsPerAxis }, (_, tap) => tap * pitch);
-  const byteOffsets = offsets.flatMap((y) => offsets.map((x) => 3 * (y * photo.width + x)));
-  return { span, byteOffsets: Int32Array.from(byteOffsets) };
 }
 
 /** Resamples `region` to planar RGB in [0, 1]: bilinear when magnifying, averaged when minifying. */
@@ -97,7 +80,8 @@ export function resampleRegion(photo: Photo, region: Region, width: number, heig
   const output = new Float32Array(3 * width * height).fill(PADDING_VALUE);
   const [scaleX, scaleY] = [region.width / width, region.height / height];
   const [stepX, stepY] = [scaleX * Math.cos(region.angle), scaleX * Math.sin(region.angle)];
-  const grid = createTapGrid(photo, Math.sqrt(scaleX * scaleY));
+  const isMinifying = Math.max(scaleX, scaleY) >= MINIMUM_AVERAGING_SCALE;
+  const spacing = Math.max(1, Math.round(Math.min(scaleX, scaleY) / 2));
   for (let row = 0; row < height; row++) {
     const [startX, startY] = mapToPhoto(
       region,
@@ -105,7 +89,7 @@ export function resampleRegion(photo: Photo, region: Region, width: number, heig
       (row + 0.5 - height / 2) * scaleY,
     );
     const line = { startX, startY, stepX, stepY, start: row * width, length: width };
-    if (grid) averageScanline(photo, line, output, grid);
+    if (isMinifying) averageScanline(photo, line, output, spacing);
     else interpolateScanline(photo, line, output);
   }
   return output;
