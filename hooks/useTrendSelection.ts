@@ -23,18 +23,10 @@ export interface TrendSelection {
   selectBodyField: (bodyField: BodyField) => void;
 }
 
-/** Follows the route's `kind` parameter, and keeps the last metric when the tab bar drops the parameter. */
-function useSelectedKind(): ReadingKind {
-  const params = useLocalSearchParams<{ kind?: string }>();
-  const [lastKind, setLastKind] = useState<ReadingKind>('bp');
-  const kind = READING_KINDS.find((candidate) => candidate === params.kind) ?? lastKind;
-  if (kind !== lastKind) setLastKind(kind);
-  return kind;
-}
-
 export function useTrendSelection(): TrendSelection {
   const today = useToday();
-  const kind = useSelectedKind();
+  const params = useLocalSearchParams<{ kind?: string }>();
+  const kind = READING_KINDS.find((candidate) => candidate === params.kind) ?? 'bp';
   const [rangeChoice, selectRange] = useState<RangeChoice>(DEFAULT_DAY_COUNT);
   const [glucoseType, selectGlucoseType] = useState<GlucoseType | null>(null);
   const [bodyField, selectBodyField] = useState<BodyField>('weightKg');

@@ -26,7 +26,7 @@ function listPressureFacts(summary: PressureSummary, context: ReportContext): Fa
     .filter(({ readingCount }) => readingCount > 0)
     .map(({ dayPart, average, readingCount }) => ({
       label: context.t(`reports.dayPartAverages.${dayPart}`),
-      value: `${average} (${context.t('trends.readingCount', { count: readingCount })})`,
+      value: `${average} (${context.t('readings.readingCount', { count: readingCount })})`,
     }));
 }
 

@@ -95,7 +95,7 @@ export function describeRange({ firstDay, lastDay }: DayRange, { dates }: Report
 }
 
 export function describeReadingCount({ readings }: Trend, { t }: ReportContext): string {
-  return t('trends.readingCount', { count: readings.length });
+  return t('readings.readingCount', { count: readings.length });
 }
 
 export function formatPressure({ systolic, diastolic }: Pressure): string {

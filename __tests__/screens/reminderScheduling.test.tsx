@@ -134,6 +134,11 @@ describe('banners', () => {
     expect(screen.queryByText('Reminders cannot ring')).toBeNull();
   });
 
+  it('warns on Home too when permission is missing', async () => {
+    await renderApp({ reminders, services: createServicesWithoutPermission(false) });
+    expect(screen.getByText('Reminders cannot ring')).toBeOnTheScreen();
+  });
+
   it('shows none while every reminder is off', async () => {
     await renderApp({
       url,
@@ -154,7 +159,7 @@ describe('banners', () => {
   it('shows a scheduling error outside the Reminders tab', async () => {
     const services = createTestServices();
     jest.spyOn(services.notifications, 'replacePending').mockRejectedValue(new Error('rejected'));
-    await renderApp({ reminders, services });
+    await renderApp({ url: '/history', reminders, services });
     expect(screen.getByText('Reminders could not be set')).toBeOnTheScreen();
   });
 

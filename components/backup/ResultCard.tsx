@@ -27,7 +27,7 @@ export function ResultCard({ title, message, counts }: ResultCardProps): ReactNo
     <CardEntry index={0}>
       <GradientCard style={styles.card}>
         {/* Focusable, so that a keyboard can scroll a screen that has no control in its content. */}
-        <View aria-live="polite" tabIndex={0} style={styles.header}>
+        <View collapsable={false} aria-live="polite" tabIndex={0} style={styles.header}>
           {!isShort && !isCompact && (
             <View style={[styles.circle, { backgroundColor: palette.primaryContainer }]}>
               <AppIcon name="shield-checkmark" size={48} color={palette.accent} />

@@ -35,7 +35,13 @@ export function PagedRows<Item>({ label, items, pageSize, renderRow }: PagedRows
               />
             )}
           </View>
-          <AppText aria-live="polite" variant="callout" isSecondary isCentered style={styles.position}>
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant="callout"
+            isSecondary
+            isCentered
+            style={styles.position}
+          >
             {t('csv.preview.page', { first: start + 1, last: end, total: items.length })}
           </AppText>
           <View style={styles.button}>

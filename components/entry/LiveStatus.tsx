@@ -54,7 +54,7 @@ export function LiveStatus({ kind }: { kind: ScaledMeasurement['kind'] }): React
   }
   return (
     <View style={styles.container}>
-      <View aria-live="polite" style={styles.summary}>
+      <View collapsable={false} aria-live="polite" style={styles.summary}>
         {measurement && (
           <View style={styles.result}>
             {bmi}

@@ -36,6 +36,7 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactNode {
         </AppText>
       </View>
       <View
+        collapsable={false}
         role="img"
         aria-label={t('home.checkInSummary', { dayCount: checkedDayCount })}
         style={styles.days}

@@ -77,6 +77,7 @@ export function FamilyCard({ checkIn }: { checkIn: CheckIn }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.card, paddingBottom: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginHorizontal: -SPACING.sm },
-  cell: { width: '20%', alignItems: 'center', paddingHorizontal: 2 },
+  // Five cells of 20% can exceed the row by a rounding error, and wrap.
+  cell: { width: '19.99%', alignItems: 'center', paddingHorizontal: 2 },
   wideCell: { width: '25%' },
 });

@@ -88,6 +88,6 @@ export function MemberSheet({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   cell: { width: '33.33%', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  narrowCell: { width: '20%' },
+  narrowCell: { width: '19.99%' },
   wideCell: { width: '50%' },
 });

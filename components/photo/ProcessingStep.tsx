@@ -31,7 +31,7 @@ export function ProcessingStep({ photoUri, onCancel, onClose }: ProcessingStepPr
         />
       }
     >
-      <View aria-live="polite" style={styles.progress}>
+      <View collapsable={false} aria-live="polite" style={styles.progress}>
         <ActivityIndicator size="large" aria-label={t('common.loading')} style={styles.spinner} />
         <AppText variant="subheading" isCentered>
           {t('photo.processing')}

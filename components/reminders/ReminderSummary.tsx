@@ -44,7 +44,7 @@ export function ReminderSummary({ control, reminderId, doses }: ReminderSummaryP
   return (
     <GradientCard style={styles.card}>
       {!isCompact && <TemplateIcon template={template} size={46} />}
-      <View aria-live="polite" style={styles.texts}>
+      <View collapsable={false} aria-live="polite" style={styles.texts}>
         <SectionLabel>{t('reminders.form.nextLabel')}</SectionLabel>
         <AppText variant="subheading" isSecondary={!firing}>
           {firing

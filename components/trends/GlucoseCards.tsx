@@ -31,7 +31,7 @@ function TypeAveragesCard({ byType }: Pick<GlucoseSummary, 'byType'>): ReactNode
           <View style={styles.label}>
             <AppText>{t(`readings.glucoseTypes.${glucoseType}`)}</AppText>
             <AppText variant="caption" isSecondary>
-              {t('trends.readingCount', { count })}
+              {t('readings.readingCount', { count })}
             </AppText>
           </View>
           <ValueWithUnit

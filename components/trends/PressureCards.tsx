@@ -19,7 +19,7 @@ export function PressureCards({ summary }: { summary: PressureSummary }): ReactN
       color: dayPart === 'morning' ? palette.hue.amber.graphic : palette.line.diastolic,
       label,
       value: average,
-      detail: t('trends.readingCount', { count: readingCount }),
+      detail: t('readings.readingCount', { count: readingCount }),
     }),
   );
   return (

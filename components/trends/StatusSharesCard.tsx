@@ -39,7 +39,7 @@ export function StatusSharesCard({ trend: { kind, statusShares } }: { trend: Tre
               {t(`readings.statuses.${status}`)}
             </AppText>
             <AppText variant="caption" isSecondary>
-              {t('trends.readingCount', { count: readingCount })}
+              {t('readings.readingCount', { count: readingCount })}
             </AppText>
           </View>
           <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.share}>

@@ -1,12 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/tokens';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+
+const WINDOW_FRACTION = 0.9;
+const MAX_WIDTH = 440;
 
 interface DialogAction {
   label: string;
@@ -32,9 +36,17 @@ export function AppDialog({
   children,
 }: PropsWithChildren<AppDialogProps>): ReactNode {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // Not percentages: on iOS, Paper's Surface resolves them against a wrapper that is sized by its content.
+  const frame = {
+    width: Math.min(WINDOW_FRACTION * window.width, MAX_WIDTH),
+    maxHeight: WINDOW_FRACTION * (window.height - insets.top - insets.bottom - keyboardHeight),
+    marginBottom: keyboardHeight,
+  };
   return (
     <Portal>
-      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { marginBottom: keyboardHeight }]}>
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, frame]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.15}>
@@ -59,7 +71,7 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 440, maxHeight: '90%', borderRadius: RADII.sheet },
+  dialog: { alignSelf: 'center', borderRadius: RADII.sheet },
   body: { flexShrink: 1 },
   content: { gap: SPACING.card, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   actions: {

@@ -32,7 +32,11 @@ export function NoticeCard({
   const { text: color, fill } = useAppTheme().palette.status[tone];
   const { isCompact } = useLayout();
   return (
-    <View aria-live="polite" style={[styles.card, !isCompact && styles.row, { backgroundColor: fill }]}>
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.card, !isCompact && styles.row, { backgroundColor: fill }]}
+    >
       <AppIcon name={icon} size={22} color={color} />
       <View style={[styles.texts, !isCompact && styles.besideIcon]}>
         {title !== undefined && (

@@ -19,7 +19,7 @@ export function ProgressStatus({ label, fraction }: ProgressStatusProps): ReactN
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
-        <AppText aria-live="polite" variant="bodyStrong" style={styles.label}>
+        <AppText accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.label}>
           {label}
         </AppText>
         {fraction !== undefined && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { MAX_FORM_WIDTH, RADII, SPACING } from '@/constants/tokens';
 import { useRuntime } from '@/context/RuntimeProvider';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 const DURATION_MS = 4000;
 /** Clears the tab bar and a screen's main button. */
@@ -15,13 +16,23 @@ export function ToastHost(): ReactNode {
   const { toastStore } = useRuntime();
   const toast = useStore(toastStore, (state) => state.toast);
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const dismissToast = useCallback(() => toastStore.setState({ toast: null }), [toastStore]);
+
+  useVoiceOverAnnouncement(toast?.message);
+  // Snackbar's own timer does not restart when a second toast replaces the first.
+  useEffect(() => {
+    if (toast === null) return;
+    const timer = setTimeout(dismissToast, DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, dismissToast]);
+
   if (toast === null) return null;
   return (
     <Snackbar
       key={toast.message}
       visible
-      duration={DURATION_MS}
-      onDismiss={() => toastStore.setState({ toast: null })}
+      duration={Infinity}
+      onDismiss={dismissToast}
       wrapperStyle={[styles.wrapper, { bottom: BOTTOM_OFFSET + keyboardHeight }]}
       style={styles.toast}
     >

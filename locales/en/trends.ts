@@ -9,8 +9,6 @@ export const trends = {
   allTypes: 'All',
   bodyField: 'Value on the chart',
   export: 'Export',
-  readingCount_one: '{{count}} reading',
-  readingCount_other: '{{count}} readings',
   chartSummary: 'Chart of {{readings}}, {{range}}.',
   statistics: {
     average: 'Average',
@@ -31,7 +29,7 @@ export const trends = {
     evening: 'Evening',
   },
   homeLimit: {
-    title: 'The average reaches {{limit}}, the usual limit for home readings.',
+    title: 'The systolic or diastolic average is at or above the usual home limit of {{limit}}.',
     message: 'Please show these readings to a doctor.',
   },
   byType: 'Average by type',

@@ -11,8 +11,6 @@ export const trends: typeof en.trends = {
   allTypes: '全部',
   bodyField: '图表显示的数值',
   export: '导出',
-  readingCount_one: '{{count}} 次测量',
-  readingCount_other: '{{count}} 次测量',
   chartSummary: '趋势图，{{readings}}，{{range}}。',
   statistics: {
     average: '平均',
@@ -33,7 +31,7 @@ export const trends: typeof en.trends = {
     evening: '晚间',
   },
   homeLimit: {
-    title: '平均值已达到家庭血压的常用上限 {{limit}}。',
+    title: '收缩压或舒张压的平均值已达到家庭血压的常用上限 {{limit}}。',
     message: '请把这些记录给医生看看。',
   },
   byType: '各类型平均值',

@@ -11,8 +11,6 @@ export const trends: typeof en.trends = {
   allTypes: '全部',
   bodyField: '圖表顯示的數值',
   export: '匯出',
-  readingCount_one: '{{count}} 次量測',
-  readingCount_other: '{{count}} 次量測',
   chartSummary: '趨勢圖，{{readings}}，{{range}}。',
   statistics: {
     average: '平均',
@@ -33,7 +31,7 @@ export const trends: typeof en.trends = {
     evening: '晚上',
   },
   homeLimit: {
-    title: '平均值已達到居家血壓的常用上限 {{limit}}。',
+    title: '收縮壓或舒張壓的平均值已達到居家血壓的常用上限 {{limit}}。',
     message: '請把這些紀錄給醫師看看。',
   },
   byType: '各類型平均值',

@@ -52,7 +52,7 @@ function listKeyFigures(
     const dayPartFigures = describeDayParts(pressure, context).map(({ dayPart, average, readingCount }) => ({
       label: t(`reports.dayPartAverages.${dayPart}`),
       value: average,
-      detail: `${t(`reports.dayPartHours.${dayPart}`)} · ${t('trends.readingCount', { count: readingCount })}`,
+      detail: `${t(`reports.dayPartHours.${dayPart}`)} · ${t('readings.readingCount', { count: readingCount })}`,
     }));
     return [...averageFigures, ...dayPartFigures];
   }
