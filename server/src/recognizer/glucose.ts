@@ -3,6 +3,8 @@ import type { Photo } from './photo.js';
 import type { CaptionScores } from './spotter.js';
 
 const MINIMUM_UNIT_CONFIDENCE = 0.6;
+/** The reader can take another caption with a slash, such as START / STOP, for mg/dL. The locator doubts those. */
+const MINIMUM_MILLIGRAM_UNIT_SCORE = 0.8;
 const MAXIMUM_ANALYTE_SCORE = 0.6;
 const MAXIMUM_INSTRUMENT_SCORE = 0.5;
 const LEGIBLE_MILLIMOLAR_SCORE = 0.8;
@@ -25,6 +27,7 @@ function getImpliedUnit(glucose: Field): 'mmol/L' | 'mg/dL' {
 }
 
 function hasLegibleUnit(glucose: Field, unit: Field): boolean {
+  if (unit.text === 'mg/dL' && unit.score < MINIMUM_MILLIGRAM_UNIT_SCORE) return false;
   return unit.text === getImpliedUnit(glucose) && unit.confidence >= MINIMUM_UNIT_CONFIDENCE;
 }
 
