@@ -1,6 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import { confirmPicker, createFirstMember, getButton, getField, openTab } from '../support/app';
+import {
+  confirmPicker,
+  createFirstMember,
+  getButton,
+  getVisibleText,
+  getField,
+  openTab,
+} from '../support/app';
 import { defineTour } from '../support/screens';
 
 const DEMO = { demo: 'family', path: '/reminders' } as const;
@@ -57,7 +64,7 @@ defineTour('First reminder', { notifications: 'denied' }, async ({ page, capture
   await confirmPicker(page, '10:15');
   await capture('reminder-form-once');
   await getButton(page, 'Save reminder').click();
-  await expect(page.getByText('Reminders cannot ring')).toBeVisible();
+  await expect(getVisibleText(page, 'Reminders cannot ring')).toBeVisible();
   await capture('reminders-denied');
   await page.clock.fastForward('48:00:00');
   await capture('reminders-past');
