@@ -6,6 +6,7 @@ const MINIMUM_UNIT_CONFIDENCE = 0.6;
 /** The reader can take another caption with a slash, such as START / STOP, for mg/dL. The locator doubts those. */
 const MINIMUM_MILLIGRAM_UNIT_SCORE = 0.8;
 const MAXIMUM_ANALYTE_SCORE = 0.6;
+const CERTAIN_ANALYTE_SCORE = 0.75;
 const MAXIMUM_INSTRUMENT_SCORE = 0.5;
 const LEGIBLE_MILLIMOLAR_SCORE = 0.8;
 
@@ -61,4 +62,9 @@ export function isGlucoseConfirmed(glucose: Field, unit: Field, captions: Captio
     captions.millimolar >= BLURRED_UNIT.minimumMillimolarScore &&
     Number(glucose.text) < BLURRED_UNIT.valueLimit
   );
+}
+
+/** The test of a second, closer view, which finds small captions that the first one missed. */
+export function hasCertainAnalyte(captions: CaptionScores): boolean {
+  return captions.analyte >= CERTAIN_ANALYTE_SCORE;
 }

@@ -1,6 +1,6 @@
 import { computeZoomView, type Display, groupDisplay } from './display.js';
 import { type Fields, hasContradiction, hasOneDirection, hasLegibleNumber } from './fields.js';
-import { formatGlucoseLines, isGlucoseConfirmed } from './glucose.js';
+import { formatGlucoseLines, hasCertainAnalyte, isGlucoseConfirmed } from './glucose.js';
 import { locateObjects } from './locator.js';
 import type { Network } from './network.js';
 import type { Photo, Region } from './photo.js';
@@ -76,9 +76,13 @@ async function readDisplay(networks: Networks, photo: Photo, overview: Display):
 /** Returns whether the captions on the display agree with the reading. Three pressure rows need no check. */
 async function isConfirmed(spotter: Network, photo: Photo, { lines, fields }: Recognition): Promise<boolean> {
   const { glucose, unit, systolic } = fields;
-  if (glucose && unit) return isGlucoseConfirmed(glucose, unit, await spotCaptions(spotter, photo, glucose));
+  if (glucose && unit) {
+    if (!isGlucoseConfirmed(glucose, unit, await spotCaptions(spotter, photo, glucose, 'normal')))
+      return false;
+    return !hasCertainAnalyte(await spotCaptions(spotter, photo, glucose, 'close'));
+  }
   if (systolic && lines.length === 2)
-    return isPressureConfirmed(await spotCaptions(spotter, photo, systolic));
+    return isPressureConfirmed(await spotCaptions(spotter, photo, systolic, 'normal'));
   return true;
 }
 

@@ -2,8 +2,8 @@ import type { Network } from './network.js';
 import type { Photo, Region } from './photo.js';
 import { resampleRegion } from './resampling.js';
 
-/** The view spans this many digit heights, which scales the digits to the size that the spotter was trained on. */
-const VIEW_EXTENT = 5;
+/** Sides in digit heights. `normal` gives digits the size that the spotter was trained on; `close` enlarges captions. */
+const VIEW_EXTENTS = { normal: 5, close: 4 };
 const VIEW_SIZE = 384;
 const CELL_COUNT = (VIEW_SIZE / 8) ** 2;
 
@@ -18,8 +18,13 @@ export interface CaptionScores {
 }
 
 /** Searches the display around `number` for captions that tell what was measured. */
-export async function spotCaptions(spotter: Network, photo: Photo, number: Region): Promise<CaptionScores> {
-  const side = number.height * VIEW_EXTENT;
+export async function spotCaptions(
+  spotter: Network,
+  photo: Photo,
+  number: Region,
+  view: keyof typeof VIEW_EXTENTS,
+): Promise<CaptionScores> {
+  const side = number.height * VIEW_EXTENTS[view];
   const image = resampleRegion(photo, { ...number, width: side, height: side }, VIEW_SIZE, VIEW_SIZE);
   const output = await spotter.runInference(image, [1, 3, VIEW_SIZE, VIEW_SIZE]);
   // The channel order is that of CAPTION_LABELS in training/train/models.py.

@@ -54,6 +54,7 @@ describe('a photo of something else', () => {
     ['a pressure in kPa', 'pressure-kpa'],
     ['a meter in ketone mode', 'ketone-mmol'],
     ['cholesterol in mmol/L', 'cholesterol-mmol'],
+    ['cholesterol with a small caption', 'cholesterol-small-caption'],
     ['cholesterol in mg/dL', 'cholesterol-mgdl'],
     ['a meter in uric acid mode', 'uric-acid-mgdl'],
     ['a thermometer', 'thermometer'],

@@ -14,8 +14,8 @@ const CLOCK = { text: '7:42', x: 148, y: -184, size: 30, anchor: 'end' } as cons
 /** A 480 by 600 pixel photo, which keeps the file small. */
 const CLOSE_UP = { scale: 0.7, crop: { left: 240, top: 360, width: 480, height: 600 } };
 
-function createMeterPhoto(value: string, unit: string, caption = ''): TestPhoto {
-  const labels = [CLOCK, { text: caption, x: -155, y: -184, size: 30 }];
+function createMeterPhoto(value: string, unit: string, caption = '', captionSize = 30): TestPhoto {
+  const labels = [CLOCK, { text: caption, x: -155, y: -184, size: captionSize }];
   return { device: drawMeter(DEFAULT_FINISH, { value, unit, labels }), camera: CLOSE_UP };
 }
 
@@ -34,6 +34,7 @@ const PHOTOS: Record<string, TestPhoto> = {
   'glucose-decimal-comma': createMeterPhoto('5,6', 'mmol/L'),
   'ketone-mmol': createMeterPhoto('1.5', 'mmol/L', 'KET'),
   'cholesterol-mmol': createMeterPhoto('5.2', 'mmol/L', 'CHOL'),
+  'cholesterol-small-caption': createMeterPhoto('5.2', 'mmol/L', 'CHOL', 14),
   'cholesterol-mgdl': createMeterPhoto('185', 'mg/dL', 'Cholesterol'),
   'uric-acid-mgdl': createMeterPhoto('6.4', 'mg/dL', 'UA'),
   thermometer: {
