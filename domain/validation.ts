@@ -11,7 +11,6 @@ export type ValidationCode =
   | 'systolicNotAboveDiastolic'
   | 'lipidValueRequired'
   | 'futureTime'
-  | 'futureDate'
   | 'pastTime'
   | 'dayRequired'
   | 'tooLong';

@@ -30,7 +30,7 @@ it('uses no mainland term in Traditional Chinese', () => {
 });
 
 it("leaves translation syntax in a member's name as text", () => {
-  const name = '$t(common.save) {{max}} <b>';
+  const name = '$t(common.cancel) {{max}} <b>';
   expect(createI18n('en').t('members.deleteTitle', { name })).toBe(`Delete ${name}?`);
 });
 

@@ -2,7 +2,6 @@ export const common = {
   languageTag: 'en',
   appName: 'Kinpulse',
   add: 'Add',
-  save: 'Save',
   cancel: 'Cancel',
   delete: 'Delete',
   edit: 'Edit',

@@ -6,7 +6,6 @@ export const validation = {
   systolicNotAboveDiastolic: 'Systolic must be higher than diastolic',
   lipidValueRequired: 'Enter at least one value',
   futureTime: 'The time cannot be in the future',
-  futureDate: 'The date cannot be in the future',
   pastTime: 'This time has passed. Choose a later time or date',
   dayRequired: 'Choose at least one day',
   tooLong: 'Use at most {{max}} characters',

@@ -4,7 +4,6 @@ export const common: typeof en.common = {
   languageTag: 'zh-Hans',
   appName: '家脉',
   add: '添加',
-  save: '保存',
   cancel: '取消',
   delete: '删除',
   edit: '编辑',

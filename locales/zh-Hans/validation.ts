@@ -8,7 +8,6 @@ export const validation: typeof en.validation = {
   systolicNotAboveDiastolic: '收缩压必须高于舒张压',
   lipidValueRequired: '请至少填写一项数值',
   futureTime: '时间不能晚于现在',
-  futureDate: '日期不能晚于今天',
   pastTime: '这个时间已过，请选择更晚的时间或日期',
   dayRequired: '请至少选择一天',
   tooLong: '最多 {{max}} 个字',

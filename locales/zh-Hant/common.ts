@@ -4,7 +4,6 @@ export const common: typeof en.common = {
   languageTag: 'zh-Hant',
   appName: '家脈',
   add: '新增',
-  save: '儲存',
   cancel: '取消',
   delete: '刪除',
   edit: '編輯',

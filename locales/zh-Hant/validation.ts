@@ -8,7 +8,6 @@ export const validation: typeof en.validation = {
   systolicNotAboveDiastolic: '收縮壓必須高於舒張壓',
   lipidValueRequired: '請至少填寫一項數值',
   futureTime: '時間不能晚於現在',
-  futureDate: '日期不能晚於今天',
   pastTime: '這個時間已過，請選擇更晚的時間或日期',
   dayRequired: '請至少選擇一天',
   tooLong: '最多 {{max}} 個字',
