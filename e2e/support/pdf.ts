@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { BrowserContext } from '@playwright/test';
@@ -11,10 +10,10 @@ import { extractText } from 'unpdf';
 export async function printPageTexts(context: BrowserContext, html: string, name: string) {
   const page = await context.newPage();
   await page.setContent(html);
-  const pdf = await page.pdf({ preferCSSPageSize: true });
-  await page.close();
   const directory = process.env.SCREENSHOT_DIRECTORY;
-  if (directory) await writeFile(join(directory, `${name}.pdf`), pdf);
+  const path = directory ? join(directory, `${name}.pdf`) : undefined;
+  const pdf = await page.pdf({ preferCSSPageSize: true, path });
+  await page.close();
   const { text } = await extractText(new Uint8Array(pdf));
   // PDF fonts map some Chinese characters to their look-alike radicals.
   return text.map((pageText) => pageText.normalize('NFKC').replace(/\s+/g, ' '));
